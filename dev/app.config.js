@@ -1,0 +1,10 @@
+const { name, slug, version, backgroundColor, userInterfaceStyle } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  backgroundColor,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+};

@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '../App';
+import { nativeDeviceServices } from '../src/services/device/nativeDeviceServices';
+import { browserDeviceServices } from './device/browserDeviceServices';
+
+const deviceServices = Platform.OS === 'web' ? browserDeviceServices : nativeDeviceServices;
+
+function DevelopmentApp(): ReactElement {
+  return <App deviceServices={deviceServices} />;
+}
+
+registerRootComponent(DevelopmentApp);
