@@ -1,1 +1,34 @@
+// AsyncStorage has no native module under Jest; its own mock keeps rows in memory.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
 
+// SafeAreaProvider renders no children until native code reports the insets.
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// FlashList renders no rows while its measured size is zero.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
+}));
+
+// `measure` returns null under Jest, and a swipeable row then never opens.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  measure: () => ({ x: 0, y: 0, width: 0, height: 0, pageX: 0, pageY: 0 }),
+}));
+
+// `expoConfig` is embedded by the native build, so it is undefined under Jest.
+jest.mock('expo-constants', () => {
+  const constantsModule = jest.requireActual('expo-constants');
+  const expoConfig = require('../../app.json').expo;
+  return { ...constantsModule, __esModule: true, default: { expoConfig } };
+});
+
+require('react-native-reanimated').setUpTests();
