@@ -7,4 +7,5 @@ module.exports = {
   backgroundColor,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/icon.png' },
 };
