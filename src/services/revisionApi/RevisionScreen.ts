@@ -1,0 +1,82 @@
+import type { ProjectedItemRef, StepDirection } from '../../types/projection';
+import type { ScheduleItem } from '../../types/schedule';
+import type { ServerStatus } from '../../types/status';
+import { throwIfAborted } from '../desktop/cancellation';
+import { CommandQueue } from '../desktop/CommandQueue';
+import { DesktopError } from '../desktop/DesktopError';
+import { parseStatusResponse } from '../desktop/detectProtocol';
+import type { HttpClient } from '../desktop/HttpClient';
+import { parseResponse } from '../desktop/parseResponse';
+import type { RevisionLibrary } from './RevisionLibrary';
+import { statusSchema } from './schemas';
+
+/** The live state and the screen commands. Polls and commands both answer with a status. */
+export class RevisionScreen {
+  private readonly queue = new CommandQueue();
+  private status: ServerStatus | null = null;
+  /** A logical clock that orders the starts and ends of requests. */
+  private clock = 0;
+  /** A request that started before this time may carry a state older than `status`. */
+  private statusTime = 0;
+
+  constructor(
+    private readonly http: HttpClient,
+    private readonly library: RevisionLibrary,
+    private readonly onStatus: (status: ServerStatus) => void,
+  ) {}
+
+  async refreshStatus(): Promise<void> {
+    const startTime = ++this.clock;
+    const status = parseStatusResponse(await this.http.getStatus(), 'revision', statusSchema);
+    if (startTime > this.statusTime) this.publishStatus(status, startTime);
+  }
+
+  projectItem(item: ProjectedItemRef, signal: AbortSignal): Promise<void> {
+    return this.queue.run(signal, () => this.sendProjectCommand(item));
+  }
+
+  async projectScheduleItem(item: ScheduleItem, signal: AbortSignal): Promise<void> {
+    const { kind, refId, title } = item;
+    if (kind === 'heading' || kind === 'unsupported') {
+      throw new DesktopError('notPermitted', `A row of kind=${kind} cannot be projected`);
+    }
+    const sectionIndex = kind === 'song' ? 0 : null;
+    const slideIndex = kind === 'presentation' ? 0 : null;
+    await this.projectItem({ kind, refId, sectionIndex, slideIndex, title }, signal);
+  }
+
+  stepSlide(direction: StepDirection, signal: AbortSignal): Promise<void> {
+    return this.queue.run(signal, async () => {
+      const current = this.status?.current;
+      if (current?.kind !== 'presentation') return;
+      const slideIndex = (current.slideIndex ?? 0) + direction;
+      if (slideIndex < 0 || slideIndex >= (await this.library.getSlideCount(current.refId))) return;
+      throwIfAborted(signal);
+      await this.sendProjectCommand({ ...current, slideIndex });
+    });
+  }
+
+  clearScreen(): Promise<void> {
+    return this.queue.runImmediately(() => this.sendCommand('/api/clear'));
+  }
+
+  private sendProjectCommand(item: ProjectedItemRef): Promise<void> {
+    const { kind, refId, sectionIndex, slideIndex, title } = item;
+    return this.sendCommand('/api/project', { kind, refId, sectionIndex, slideIndex, title });
+  }
+
+  private async sendCommand(path: string, body?: object): Promise<void> {
+    const startTime = ++this.clock;
+    const response = await this.http.sendCommand({ method: 'POST', path, body });
+    const status = parseResponse(response, statusSchema);
+    if (startTime > this.statusTime) this.publishStatus(status, ++this.clock);
+    // Another status arrived meanwhile, and only the desktop knows which of the two is newer.
+    else await this.refreshStatus();
+  }
+
+  private publishStatus(status: ServerStatus, time: number): void {
+    this.status = status;
+    this.statusTime = time;
+    this.onStatus(status);
+  }
+}
