@@ -48,6 +48,14 @@ function startExpo(): ChildProcess {
   );
 }
 
+// When only npm receives a signal, its shell exits without forwarding it.
+function exitWithParentProcess(): void {
+  const parentProcessId = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentProcessId) process.exit();
+  }, 500);
+}
+
 async function startDevelopment(): Promise<void> {
   const host = servesLan ? '0.0.0.0' : '127.0.0.1';
   const occupiedPorts = await findOccupiedPorts(host, [REVISION_PORT, EXPO_PORT, COMPANION_PORT]);
@@ -70,6 +78,7 @@ async function startDevelopment(): Promise<void> {
   for (const eventName of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) {
     process.on(eventName, () => expo.kill());
   }
+  exitWithParentProcess();
   await once(expo, 'exit');
   // MockDesktopServer runs in this process and ends with it.
   process.exit(expo.exitCode ?? 0);
