@@ -1,0 +1,93 @@
+import type { MockSong } from '../../fixtures/types';
+import type { EmitEvent } from './events';
+import type { OutputMode, StagedContent } from './output';
+import { describeContent, type Screen } from './screen';
+import { getSongSlides, type SongSlide } from './songSlides';
+
+/** The desktop's output. Staging content and switching to its mode are two separate changes. */
+export class Projector {
+  mode: OutputMode = 'NONE';
+  lastChangedMode: OutputMode = 'NONE';
+  hasAnnouncementOverlay = false;
+  staged: StagedContent = {};
+  history: (Screen | null)[] = [];
+  private screen: Screen | null = null;
+
+  constructor(private readonly emit: EmitEvent) {}
+
+  getScreen(): Screen | null {
+    return this.screen;
+  }
+
+  stage<Mode extends keyof StagedContent>(mode: Mode, content: StagedContent[Mode]): void {
+    const previousIndex = this.staged.LYRICS?.index;
+    this.staged[mode] = content;
+    this.publishChange(mode);
+    if (this.mode === 'LYRICS' && this.staged.LYRICS?.index !== previousIndex) {
+      this.emit('song_section_selected');
+    }
+  }
+
+  goLive(mode: keyof StagedContent): void {
+    if (mode === 'ANNOUNCEMENTS') {
+      this.hasAnnouncementOverlay = true;
+      return this.publishChange(mode);
+    }
+    const wasDeckLive = this.mode === 'PRESENTATION';
+    this.mode = mode;
+    this.publishChange(mode);
+    if (wasDeckLive !== (mode === 'PRESENTATION')) this.emit('presentation_live_changed');
+  }
+
+  show<Mode extends keyof StagedContent>(mode: Mode, content: StagedContent[Mode]): void {
+    this.stage(mode, content);
+    this.goLive(mode);
+  }
+
+  stageSong(song: MockSong, index = 0, slides = getSongSlides(song)): void {
+    const slide: SongSlide = slides[index] ?? {
+      label: null,
+      type: 'song',
+      lines: slides.flatMap(({ lines }) => lines),
+    };
+    this.stage('LYRICS', { song, slides, index, slide });
+  }
+
+  /** Indexes whichever song is staged, and does nothing when `index` is out of range. */
+  selectSection(index: number): void {
+    const content = this.staged.LYRICS;
+    if (!content?.slides[index]) return;
+    this.stageSong(content.song, index, content.slides);
+    this.goLive('LYRICS');
+  }
+
+  clear(): void {
+    if (this.mode === 'NONE' && !this.hasAnnouncementOverlay) return;
+    const wasDeckLive = this.mode === 'PRESENTATION';
+    this.mode = 'NONE';
+    this.hasAnnouncementOverlay = false;
+    this.publishChange('NONE');
+    this.emit('display_cleared');
+    if (wasDeckLive) this.emit('presentation_live_changed');
+  }
+
+  reset(): void {
+    this.clear();
+    this.staged = {};
+  }
+
+  private describeScreen(): Screen | null {
+    const content = describeContent(this.mode, this.staged) ?? null;
+    const overlay = this.hasAnnouncementOverlay && describeContent('ANNOUNCEMENTS', this.staged);
+    if (!overlay) return content;
+    return content ? { ...content, overlayText: overlay.text } : overlay;
+  }
+
+  private publishChange(changedMode: OutputMode): void {
+    this.lastChangedMode = changedMode;
+    const screen = this.describeScreen();
+    if (JSON.stringify(screen) !== JSON.stringify(this.screen)) this.history.push(screen);
+    this.screen = screen;
+    this.emit('live_state_changed');
+  }
+}
