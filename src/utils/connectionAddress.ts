@@ -13,7 +13,8 @@ const MAX_PORT = 65535;
 // The desktop writes the key last and does not URL-encode it, so it may contain `&`, `%` or `+`.
 const QR_LINK =
   /^churchpresenter:\/\/connect\/?\?host=([^&]*)(?:&port=([^&]*))?(?:&apikey=(.*))?$/i;
-const HTTP_URL = /^(?:(?:http|ws):\/\/)?([^:/?#]+)(?::([^/?#]*))?(?:\/[^?#]*)?(\?[^#]*)?(?:#.*)?$/i;
+const HTTP_URL =
+  /^(?:(?:http|ws):\/\/)?([^:/?#]+)(?::(?!\/)([^/?#]*))?(?:\/[^?#]*)?(\?[^#]*)?(?:#.*)?$/i;
 // Number pads type a comma, an Arabic decimal separator or an ideographic full stop for a dot.
 const IPV4_SEPARATOR = /[.,\u060c\u066b\u3002]/;
 const HOSTNAME_LABEL = /^[a-z\d](?:[a-z\d-]{0,61}[a-z\d])?$/;

@@ -1,5 +1,5 @@
 const DECIMAL_DIGIT = /\p{Nd}/u;
-const NON_ASCII_DIGITS = /[^\P{Nd}0-9]/gu;
+const NON_ASCII_DIGITS = /(?!\d)\p{Nd}/gu;
 const FORMAT_CHARACTERS = /\p{Cf}/gu;
 
 /** Unicode encodes the digits of every script in runs of ten that start at zero. */
