@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import {
@@ -31,7 +31,7 @@ export class ListCache<Item> {
 
   constructor(
     private readonly listName: string,
-    private readonly itemSchema: z.ZodMiniType<Item>,
+    private readonly itemSchema: z.ZodType<Item>,
   ) {}
 
   readList(desktopId: string): Promise<CachedList<Item> | null> {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { readStoredJson } from './readStoredJson';
 
@@ -15,7 +15,7 @@ const manifestSchema = z.object({
   desktopId: z.string(),
   fetchedAt: z.string(),
   /** Counts the writes of the list. It is part of the id of each row that a write adds. */
-  generation: z.int(),
+  generation: z.number().int(),
   /** The row ids of each page. */
   pages: z.array(z.array(z.string())),
 });

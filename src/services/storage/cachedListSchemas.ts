@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { BibleTranslation } from '../../types/bible';
 import type { Picture, Presentation } from '../../types/media';
@@ -27,7 +27,7 @@ const bookSchema = z.object({
 });
 
 /** A change that rejects stored items needs a new `FORMAT_VERSION` in `cacheRows.ts`. */
-export const itemSchemas: { [Name in CachedListName]: z.ZodMiniType<CachedListItems[Name]> } = {
+export const itemSchemas: { [Name in CachedListName]: z.ZodType<CachedListItems[Name]> } = {
   songbooks: z.object({ id: z.string(), name: z.string() }),
   songs: z.object({
     id: z.string(),

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { ConnectionSettings } from '../../types/connection';
 import type { SecureStorage } from '../device/DeviceServices';
@@ -12,7 +12,7 @@ const CREDENTIAL_KEY = 'verger.credential.v1';
 
 const connectionSchema = z.object({
   host: z.string(),
-  port: z.int(),
+  port: z.number().int(),
   deviceId: z.string(),
   lastConnectedAt: z.nullable(z.string()),
   serverName: z.nullable(z.string()),

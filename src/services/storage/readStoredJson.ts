@@ -1,9 +1,9 @@
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 /** Resolves to null when the text is absent, cannot be read, or does not match `schema`. */
 export async function readStoredJson<Value>(
   storedText: Promise<string | null>,
-  schema: z.ZodMiniType<Value>,
+  schema: z.ZodType<Value>,
 ): Promise<Value | null> {
   try {
     const text = await storedText;
