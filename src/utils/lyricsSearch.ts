@@ -80,7 +80,10 @@ function findMatchingEntries(
   phrase: string,
   songbookId: string | null,
 ): LyricsEntry[] {
-  const hasPhrase = (passage: Passage): boolean => passage.foldedText.includes(phrase);
+  // A scan stops at each occurrence of the first character, so it starts without the space.
+  const trimmedPhrase = phrase.trim();
+  const hasPhrase = ({ foldedText }: Passage): boolean =>
+    foldedText.includes(trimmedPhrase) && foldedText.includes(phrase);
   const isMatch = ({ song, passages }: LyricsEntry): boolean =>
     (songbookId === null || song.songbookId === songbookId) && passages.some(hasPhrase);
 

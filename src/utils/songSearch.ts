@@ -1,78 +1,84 @@
 import type { Song } from '../types/song';
-import { foldText, isNumeric, removeSpaces } from './foldText';
-import { getNumberKey, type SongEntry, type SongSearchIndex } from './songSearchIndex';
+import { foldText, isNumeric } from './foldText';
+import { forEachInSlices } from './forEachInSlices';
+import { compareSongEntries, createSongEntry, getNumberKey, type SongEntry } from './songEntry';
+import { narrowTitleSearch, type TitleSearch } from './titleSearch';
 
-export { buildSongSearchIndex, type SongSearchIndex } from './songSearchIndex';
+export interface SongSearchIndex {
+  /** The search for no text: every song, in natural number order. */
+  allSongs: TitleSearch;
+  entriesByNumberInitial: Map<string, SongEntry[]>;
+  /** The first keystroke has nothing to narrow, so the frequent ones are searched in advance. */
+  searchesByInitial: Map<string, TitleSearch>;
+  previousSearch: TitleSearch | null;
+}
 
-function filterBySongbook(entries: SongEntry[], songbookId: string | null): SongEntry[] {
-  return songbookId === null
-    ? entries
-    : entries.filter((entry) => entry.song.songbookId === songbookId);
+const MAX_QUERY_LENGTH = 500;
+const FREQUENT_INITIAL_SHARE = 0.005;
+
+async function groupByInitial(
+  entries: SongEntry[],
+  field: 'numberKey' | 'compactTitle',
+): Promise<Map<string, SongEntry[]>> {
+  const groups = new Map<string, SongEntry[]>();
+  await forEachInSlices(entries, (entry) => {
+    const initial = entry[field].charAt(0);
+    const group = groups.get(initial);
+    if (group) group.push(entry);
+    else groups.set(initial, [entry]);
+  });
+  return groups;
+}
+
+export async function buildSongSearchIndex(songs: readonly Song[]): Promise<SongSearchIndex> {
+  const entries: SongEntry[] = [];
+  await forEachInSlices(songs, (song) => entries.push(createSongEntry(song)));
+  entries.sort(compareSongEntries);
+  const allSongs = { query: '', entries, rankedSongs: entries.map((entry) => entry.song) };
+
+  const searchesByInitial = new Map<string, TitleSearch>();
+  await forEachInSlices(
+    [...(await groupByInitial(entries, 'compactTitle'))],
+    ([initial, group]) => {
+      if (group.length >= entries.length * FREQUENT_INITIAL_SHARE) {
+        searchesByInitial.set(initial, narrowTitleSearch(allSongs, initial));
+      }
+    },
+  );
+  const entriesByNumberInitial = await groupByInitial(entries, 'numberKey');
+  return { allSongs, entriesByNumberInitial, searchesByInitial, previousSearch: null };
 }
 
 /** Natural order puts an exact number before the numbers that start with it. */
-function findNumberMatches(searchIndex: SongSearchIndex, query: string): SongEntry[] {
+function findNumberMatches(searchIndex: SongSearchIndex, query: string): Song[] {
   const numberKey = getNumberKey(query);
   // Zeros alone are the start of any padded number.
-  if (numberKey === '0') return searchIndex.entries.filter((entry) => entry.numberKey !== '');
-  const candidates = searchIndex.entriesByNumberInitial.get(numberKey.charAt(0)) ?? [];
-  return candidates.filter((entry) => entry.numberKey.startsWith(numberKey));
+  const matches =
+    numberKey === '0'
+      ? searchIndex.allSongs.entries.filter((entry) => entry.numberKey !== '')
+      : searchIndex.entriesByNumberInitial
+          .get(numberKey.charAt(0))
+          ?.filter((entry) => entry.numberKey.startsWith(numberKey));
+  return matches?.map((entry) => entry.song) ?? [];
 }
 
-/** Keeps the entries that have `word` in the title or, for `12 amazing`, at the number's start. */
-function filterByWord(entries: SongEntry[], word: string): SongEntry[] {
-  const isNumber = /\d/.test(word);
-  // `everlasting` finds "Ever-lasting", but `love` does not find "All Over".
-  const joinedWordsPattern = new RegExp(` ${[...word].join(' ?')}`);
-  return entries.filter(
-    (entry) =>
-      (entry.compactTitle.includes(word) &&
-        (entry.title.includes(word) || joinedWordsPattern.test(entry.title))) ||
-      (isNumber && entry.numberKey.startsWith(word)),
-  );
+function findTitleMatches(searchIndex: SongSearchIndex, query: string): Song[] {
+  const { previousSearch, searchesByInitial, allSongs } = searchIndex;
+  const base =
+    previousSearch && query.startsWith(previousSearch.query)
+      ? previousSearch
+      : (searchesByInitial.get(query.charAt(0)) ?? allSongs);
+  searchIndex.previousSearch = narrowTitleSearch(base, query);
+  return searchIndex.previousSearch.rankedSongs;
 }
 
-function findTitleMatches(
-  searchIndex: SongSearchIndex,
-  query: string,
-  songbookId: string | null,
-): SongEntry[] {
-  const previous = searchIndex.previousSearch;
-  const canNarrow = previous?.songbookId === songbookId && query.startsWith(previous.query);
-  const candidates = canNarrow
-    ? previous.entries
-    : filterBySongbook(searchIndex.entries, songbookId);
-  const uncheckedText = canNarrow ? query.slice(previous.query.lastIndexOf(' ') + 1) : query;
-  const entries = uncheckedText.split(' ').reduce(filterByWord, candidates);
-  searchIndex.previousSearch = { query, songbookId, entries };
-  return entries;
-}
-
-function rankTitleMatches(entries: SongEntry[], query: string): Song[] {
-  const compactQuery = removeSpaces(query);
-  const titleStart = ` ${query}`;
-  const wordStarts = query.split(' ').map((word) => ` ${word}`);
-  const exactMatches: Song[] = [];
-  const titleStartMatches: Song[] = [];
-  const joinedStartMatches: Song[] = [];
-  const wordStartMatches: Song[] = [];
-  const otherMatches: Song[] = [];
-  for (const { song, title, compactTitle } of entries) {
-    if (compactTitle.startsWith(compactQuery)) {
-      if (compactTitle === compactQuery) exactMatches.push(song);
-      else if (title.startsWith(titleStart)) titleStartMatches.push(song);
-      else joinedStartMatches.push(song);
-    } else if (wordStarts.every((wordStart) => title.includes(wordStart))) {
-      wordStartMatches.push(song);
-    } else {
-      otherMatches.push(song);
-    }
-  }
-  return exactMatches.concat(titleStartMatches, joinedStartMatches, wordStartMatches, otherMatches);
-}
-
-function getSongs(entries: SongEntry[]): Song[] {
-  return entries.map((entry) => entry.song);
+function findMatches(searchIndex: SongSearchIndex, query: string): Song[] {
+  if (query === '') return searchIndex.allSongs.rankedSongs;
+  if (isNumeric(query)) return findNumberMatches(searchIndex, query);
+  const titleMatches = findTitleMatches(searchIndex, query);
+  return /\d/.test(query)
+    ? [...new Set([...findNumberMatches(searchIndex, query), ...titleMatches])]
+    : titleMatches;
 }
 
 /**
@@ -84,17 +90,10 @@ export function searchSongs(
   query: string,
   songbookId: string | null,
 ): Song[] {
-  const foldedQuery = foldText(query);
-  if (foldedQuery === '') return getSongs(filterBySongbook(searchIndex.entries, songbookId));
-
-  const numberMatches = /\d/.test(foldedQuery)
-    ? getSongs(filterBySongbook(findNumberMatches(searchIndex, foldedQuery), songbookId))
-    : [];
-  if (isNumeric(foldedQuery)) return numberMatches;
-
-  const titleEntries = findTitleMatches(searchIndex, foldedQuery, songbookId);
-  const titleMatches = rankTitleMatches(titleEntries, foldedQuery);
-  return numberMatches.length === 0
-    ? titleMatches
-    : [...new Set([...numberMatches, ...titleMatches])];
+  if (query.length > MAX_QUERY_LENGTH) return [];
+  const songs = findMatches(searchIndex, foldText(query));
+  // Always a copy, because the index keeps `songs`.
+  return songbookId === null
+    ? songs.slice()
+    : songs.filter((song) => song.songbookId === songbookId);
 }
