@@ -21,6 +21,7 @@ const ORDINAL_PATTERNS = [
 const ORDINAL_SUFFIX = /^(\d) (?:st|nd|rd|th|[aeo]|er|ere|eme|re|[rd][aeo]|[оаь]?[ея]) /;
 const ENGLISH_LEAD_IN =
   /^(?:the )?(?:(?:book|gospel|epistle|letter) (?:of|(?:according )?to) (?:the )?)?(?:(?:st|saint) )?/;
+const TRAILING_CHAPTER_WORD = / (?:chapter|chap|ch)$| ?第$/;
 
 export function parseOrdinal(word: string): number | null {
   return ORDINAL_PATTERNS.findIndex((pattern) => pattern.test(word)) + 1 || null;
@@ -35,6 +36,9 @@ export function parseBookName(text: string): BookName {
   const [firstWord = '', ...laterWords] = allWords;
   // Alone, `i` is the start of Isaiah.
   const ordinal = laterWords.length > 0 || /\d/.test(firstWord) ? parseOrdinal(firstWord) : null;
-  const words = ordinal === null ? allWords : laterWords;
+  const words = (ordinal === null ? allWords : laterWords)
+    .join(' ')
+    .replace(TRAILING_CHAPTER_WORD, '')
+    .split(' ');
   return { ordinal, words, compactText: words.join('') };
 }

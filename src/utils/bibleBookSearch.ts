@@ -1,5 +1,6 @@
 import type { BibleBook } from '../types/bible';
 import { type BookName, parseBookName, parseOrdinal } from './bibleBookName';
+import { RANK, rankBookName } from './bibleBookRank';
 import { ENGLISH_SPELLINGS, hasProtestantIds } from './englishBibleBooks';
 
 export interface BookMatch {
@@ -19,12 +20,10 @@ interface BookEntry {
   priority: number;
 }
 
-const RANK = { exact: 0, prefix: 1, word: 2, english: 4, letters: 6, lettersAcrossWords: 8 };
 // `john` means the Gospel before it means 1 John.
 const OMITTED_ORDINAL_PENALTY = 1;
-// John, Psalms, Matthew, Mark, Luke. They win a tie, so `Ин` is John before it is Jonah.
-const MOST_READ_POSITIONS = [43, 19, 40, 41, 42];
-const ARABIC_ARTICLE = /^\u0627\u0644/;
+// John, Psalms, the other Gospels, Acts, Romans and Isaiah win a tie: `Ин` is John before Jonah.
+const MOST_READ_POSITIONS = [43, 19, 40, 41, 42, 44, 45, 23];
 
 const ENGLISH_NAMES = ENGLISH_SPELLINGS.map((spellings) => spellings.map(parseBookName));
 const entriesByBooks = new WeakMap<readonly BibleBook[], BookEntry[]>();
@@ -49,27 +48,6 @@ function createBookEntries(books: readonly BibleBook[]): BookEntry[] {
   });
 }
 
-/** Whether `text` starts with the first of `letters` and has the others in order. */
-function hasLettersInOrder(text: string, letters: string): boolean {
-  let offset = 0;
-  return (
-    text[0] === letters[0] &&
-    letters.split('').every((letter) => (offset = text.indexOf(letter, offset) + 1) > 0)
-  );
-}
-
-function rankOwnName(query: BookName, name: BookName): number {
-  if (name.compactText.startsWith(query.compactText)) return RANK.prefix;
-  const words = name.words.flatMap((word) => [word, word.replace(ARABIC_ARTICLE, '')]);
-  if (query.words.every((part) => words.some((word) => word.startsWith(part)))) return RANK.word;
-  if (query.words.every((part) => words.some((word) => hasLettersInOrder(word, part)))) {
-    return RANK.letters;
-  }
-  return hasLettersInOrder(name.compactText, query.compactText)
-    ? RANK.lettersAcrossWords
-    : Infinity;
-}
-
 function applyOrdinal(rank: number, query: BookName, ordinal: number | null): number {
   if (query.ordinal === ordinal) return rank;
   return query.ordinal === null ? Math.max(rank, RANK.word) + OMITTED_ORDINAL_PENALTY : Infinity;
@@ -84,7 +62,7 @@ function rankBook(text: string, query: BookName, entry: BookEntry): number {
   const englishRanks = entry.englishNames
     .filter((name) => name.compactText.startsWith(query.compactText))
     .map((name) => applyOrdinal(RANK.english, query, name.ordinal));
-  const ownRank = applyOrdinal(rankOwnName(query, entry.name), query, entry.ordinal);
+  const ownRank = applyOrdinal(rankBookName(query, entry.name), query, entry.ordinal);
   return Math.min(ownRank, ...(query.compactText === '' ? [] : englishRanks));
 }
 

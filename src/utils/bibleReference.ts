@@ -14,7 +14,6 @@ interface Candidate extends BookMatch {
 }
 
 const MAX_QUERY_LENGTH = 120;
-const CHAPTER_WORD = /\s(?:chapter|chap)\.?\s*$|([^\d\s.]{2}\.?)\sch\.?\s*$|第\s*$/i;
 
 /** A name can contain a digit (요한1서), so the location may start at any number after a letter. */
 function findLocationOffsets(text: string): number[] {
@@ -30,7 +29,7 @@ function findCandidates(query: string, books: readonly BibleBook[]): Candidate[]
   const text = normalizeInput(query);
   return findLocationOffsets(text)
     .flatMap((offset) =>
-      findBookMatches(text.slice(0, offset).replace(CHAPTER_WORD, '$1'), books).map((match) => ({
+      findBookMatches(text.slice(0, offset), books).map((match) => ({
         ...match,
         location: parseBibleLocation(text.slice(offset), match.book.chapterCount === 1),
       })),
