@@ -4,6 +4,7 @@ import type { BibleChapterRef, BibleTranslation, Verse } from '../../types/bible
 import type { Picture, Presentation } from '../../types/media';
 import type { Song, Songbook, SongSection } from '../../types/song';
 import { mergeVerseRows } from '../../utils/bibleFile';
+import { appendToGroup } from '../desktop/appendToGroup';
 import { rejectOnAbort } from '../desktop/cancellation';
 import { DesktopError } from '../desktop/DesktopError';
 import type { HttpClient } from '../desktop/HttpClient';
@@ -62,9 +63,7 @@ export class RevisionLibrary {
   async fetchPictures(): Promise<Picture[]> {
     const picturesByFolder = new Map<string, Picture[]>();
     for (const picture of await this.fetchList('/api/pictures', pictureSchema)) {
-      const folderPictures = picturesByFolder.get(picture.folderId) ?? [];
-      folderPictures.push(picture);
-      picturesByFolder.set(picture.folderId, folderPictures);
+      appendToGroup(picturesByFolder, picture.folderId, picture);
     }
     return [...picturesByFolder.values()].flat();
   }

@@ -1,0 +1,96 @@
+import type { TimingSettings } from '../../types/connection';
+import { throwIfAborted } from '../desktop/cancellation';
+import { CommandQueue, type Command, type CommandTurn } from '../desktop/CommandQueue';
+import { DesktopError } from '../desktop/DesktopError';
+import type { HttpClient } from '../desktop/HttpClient';
+import type { ApprovalTracker } from './ApprovalTracker';
+import type { LivePredicate, LiveStatus } from './LiveStatus';
+import { postCommand, postItem } from './postCommand';
+import type { PushChannel } from './PushChannel';
+
+// The desktop answers before it acts. The next command waits up to this long for the effect,
+// because it would otherwise address the previous song or slide.
+const EFFECT_TIMEOUT_MS = 1_000;
+
+interface ScreenCommandsOptions {
+  http: HttpClient;
+  channel: PushChannel;
+  live: LiveStatus;
+  approvals: ApprovalTracker;
+  timing: TimingSettings;
+}
+
+export interface ProjectRequest {
+  refId: string;
+  title: string;
+  item: object;
+  onHeld?: () => void;
+}
+
+/** The steps that the screen commands of all content kinds are made of. */
+export class ScreenCommands {
+  private readonly queue = new CommandQueue();
+
+  constructor(private readonly options: ScreenCommandsOptions) {}
+
+  /** A command needs the push channel, because it depends on the live state. */
+  run<T>(signal: AbortSignal, command: Command<T>): Promise<T> {
+    return this.queue.run(signal, async (turn) => {
+      await this.options.channel.requireOpen();
+      return command(turn);
+    });
+  }
+
+  clearScreen(): Promise<void> {
+    return this.queue.runImmediately(async (turn) => {
+      await postCommand(this.options.http, '/api/clear');
+      await this.waitUntil(turn, (current) => current === null);
+    });
+  }
+
+  /** Sends a request that needs no approval. */
+  async select(turn: CommandTurn, path: string, body?: object): Promise<void> {
+    this.assertSendable(turn);
+    await postCommand(this.options.http, path, body);
+  }
+
+  async sendSocketCommand(turn: CommandTurn, type: string): Promise<void> {
+    this.assertSendable(turn);
+    await this.options.channel.sendCommand(type);
+  }
+
+  /** Resolves when the desktop has accepted the item, which may take its operator's approval. */
+  async project(turn: CommandTurn, { refId, title, item, onHeld }: ProjectRequest): Promise<void> {
+    const { http, approvals, timing } = this.options;
+    this.assertSendable(turn);
+    const send = (): Promise<void> =>
+      postItem(http, '/api/project', item, timing.approvalTimeoutMs);
+    await approvals.requestApproval(
+      { action: 'project', title, joinKey: refId, send, onHeld },
+      turn,
+    );
+  }
+
+  /** Ends the turn. Rejects with `outcomeUnknown` when the live state does not match in time. */
+  async waitUntil(
+    turn: CommandTurn,
+    isSatisfied: LivePredicate,
+    timeoutMs = this.options.timing.confirmationTimeoutMs,
+  ): Promise<void> {
+    const releaseTimer = setTimeout(turn.release, EFFECT_TIMEOUT_MS);
+    try {
+      await this.options.channel.requireOpen().catch((cause: unknown) => {
+        throw new DesktopError('outcomeUnknown', 'No live state confirms the command', { cause });
+      });
+      await this.options.live.waitUntil(isSatisfied, timeoutMs);
+    } finally {
+      clearTimeout(releaseTimer);
+      turn.release();
+    }
+  }
+
+  private assertSendable(turn: CommandTurn): void {
+    throwIfAborted(turn.signal);
+    this.options.channel.assertOpen();
+  }
+}
