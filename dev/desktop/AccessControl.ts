@@ -80,6 +80,10 @@ export class AccessControl {
     return { apiKey, isBlocked, isApprovalRequired };
   }
 
+  isPermitted(permission: Permission): boolean {
+    return !this.deniedPermissions.has(permission);
+  }
+
   // The remaining methods serve the routes.
 
   acceptsKey(providedKey: unknown): boolean {
@@ -92,7 +96,7 @@ export class AccessControl {
 
   getRefusalReason(deviceId: string, permission: Permission): 'blocked' | 'not_permitted' | null {
     if (this.isDeviceBlocked(deviceId)) return 'blocked';
-    return deviceId !== '' && this.deniedPermissions.has(permission) ? 'not_permitted' : null;
+    return deviceId === '' || this.isPermitted(permission) ? null : 'not_permitted';
   }
 
   /** Runs `apply` as soon as the request is allowed, and resolves with the decision. */

@@ -2,17 +2,25 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import { AccessControl } from './AccessControl';
 import { CompanionSockets } from './companion/CompanionSockets';
 import { createCompanionHandler } from './companion/createCompanionHandler';
+import { createControlHandler, isControlPath } from './control/createControlHandler';
+import { isLocalRequest } from './control/isLocalRequest';
 import { FaultInjector } from './faults/FaultInjector';
 import { runExchange, type Exchange } from './faults/runExchange';
 import { createPreflightResponse } from './http/cors';
 import { createHttpExchange } from './http/createHttpExchange';
-import { readRequest, writeResponse, type DesktopRequest } from './http/messages';
+import {
+  createTextResponse,
+  readRequest,
+  writeResponse,
+  type DesktopRequest,
+} from './http/messages';
 import { PortListener } from './http/PortListener';
 import { matchesFilter, type RequestFilter } from './http/requestFilter';
 import type { RequestHandler } from './http/router';
 import { Operator } from './Operator';
 import type { Delays, MockDesktopOptions, Protocol, StartOptions } from './options';
 import { createRevisionHandler } from './revision/createRevisionHandler';
+import { isListedRow } from './revision/serializers';
 import { DesktopState } from './state/DesktopState';
 import type { ScheduleRow } from './state/scheduleRows';
 import type { Screen } from './state/screen';
@@ -41,6 +49,7 @@ export class MockDesktopServer {
   private readonly state: DesktopState;
   private readonly sockets: CompanionSockets;
   private readonly listeners: Record<Protocol, PortListener>;
+  private readonly handleControl: RequestHandler;
   private host = '127.0.0.1';
   private requests: DesktopRequest[] = [];
 
@@ -57,6 +66,7 @@ export class MockDesktopServer {
       this.dispatch(request, exchange),
     );
     this.faults = new FaultInjector(this.sockets);
+    this.handleControl = createControlHandler(this, this.state);
     this.listeners = {
       revision: this.createListener('revision', createRevisionHandler(this.state)),
       companion: this.createListener('companion', createCompanionHandler(context)),
@@ -134,7 +144,7 @@ export class MockDesktopServer {
 
   /** With `revision`, only the rows that the Revision API lists. */
   getSchedule(protocol: Protocol = 'companion'): ScheduleRow[] {
-    return this.state.schedule.rows.filter((row) => protocol === 'companion' || row.refId !== null);
+    return this.state.schedule.rows.filter((row) => protocol === 'companion' || isListedRow(row));
   }
 
   getScheduleRevision(): number {
@@ -163,6 +173,15 @@ export class MockDesktopServer {
   private createListener(protocol: Protocol, handle: RequestHandler): PortListener {
     const serve = async (message: IncomingMessage, target: ServerResponse): Promise<void> => {
       const request = await readRequest(protocol, message);
+      if (isControlPath(request.path)) {
+        const response = isLocalRequest(message.socket.remoteAddress ?? '', message.headers)
+          ? await this.handleControl(request)
+          : createTextResponse(
+              403,
+              'Open this page on the computer that runs the stand-in desktop.',
+            );
+        return writeResponse(target, response);
+      }
       if (request.method === 'OPTIONS')
         return writeResponse(target, createPreflightResponse(request));
       this.dispatch(
@@ -177,6 +196,8 @@ export class MockDesktopServer {
   }
 
   private dispatch(request: DesktopRequest, exchange: Exchange): void {
+    // A request that was still being read during `stop` must not start a timer.
+    if (!this.listeners[request.protocol].server.listening) return;
     this.requests.push(request);
     void runExchange(exchange, this.faults.takeFault(request));
   }

@@ -61,8 +61,8 @@ export class Operator {
     this.state.projector.show('ANNOUNCEMENTS', { title: text });
   }
 
-  showScheduleRow(index: number): void {
-    showRow(this.state, this.getRow(index));
+  showScheduleRow(indexOrId: number | string): void {
+    showRow(this.state, this.getRow(indexOrId));
   }
 
   /** Moves to the next or previous section, verse, picture or slide of the live item. */

@@ -36,7 +36,7 @@ export function serializeSlideState({ decks, projector }: DesktopState): object 
   return {
     id: decks.openDeck ? hashPath(decks.openDeck.filePath) : '',
     index: decks.selectedIndex,
-    total: decks.openDeck?.slides.length ?? 0,
+    total: decks.loadedSlideCount,
     isPlaying: false,
     isLive: projector.mode === 'PRESENTATION',
   };

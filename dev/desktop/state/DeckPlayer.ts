@@ -6,6 +6,8 @@ import type { Projector } from './Projector';
 export class DeckPlayer {
   openDeck: MockDeck | null = null;
   selectedIndex = 0;
+  /** Lower than the open deck's slide count while it loads. */
+  loadedSlideCount = 0;
   isLooping = false;
   readonly hiddenSlideIndexes = new Map<MockDeck, number[]>();
   readonly renderedDecks = new Set<MockDeck>();
@@ -56,6 +58,7 @@ export class DeckPlayer {
   close(): void {
     this.openDeck = null;
     this.selectedIndex = 0;
+    this.loadedSlideCount = 0;
     this.emit('presentation_slide_changed');
   }
 
@@ -96,7 +99,10 @@ export class DeckPlayer {
   private load(deck: MockDeck): void {
     this.openDeck = deck;
     this.selectedIndex = 0;
-    this.emit('presentation_slide_changed');
+    for (const count of new Set([Math.min(1, deck.slides.length), deck.slides.length])) {
+      this.loadedSlideCount = count;
+      this.emit('presentation_slide_changed');
+    }
     this.emit('presentation_updated');
   }
 

@@ -51,9 +51,7 @@ export function readPassage(passage: Passage): VerseContent {
   };
 }
 
-export function parseRefId(
-  refId: string,
-): {
+export function parseRefId(refId: string): {
   translationId: string;
   book: string;
   chapter: number;
