@@ -1,6 +1,6 @@
 import type { RequestFilter } from '../http/requestFilter';
 
-export type FaultEffect =
+type FaultEffect =
   /** Never applies or answers the request. */
   | { type: 'stall' }
   /** Applies and answers the request on `release()`, also if its client has aborted by then. */

@@ -1,3 +1,4 @@
+import type { BibleRange } from '../../../src/types/bible';
 import type { MockBook, MockTranslation } from '../../fixtures/types';
 
 export interface Passage {
@@ -51,13 +52,7 @@ export function readPassage(passage: Passage): VerseContent {
   };
 }
 
-export function parseRefId(refId: string): {
-  translationId: string;
-  book: string;
-  chapter: number;
-  fromVerse: number;
-  toVerse: number;
-} | null {
+export function parseRefId(refId: string): BibleRange | null {
   const [, translationId, book, chapter, fromVerse, toVerse] =
     /^(.+):(\d+):(\d+):(\d+)-(\d+)$/.exec(refId) ?? [];
   if (translationId === undefined || book === undefined) return null;
