@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import type { LoadState } from '../hooks/useLoadState';
+import { ActionButton } from './ActionButton';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { Skeleton, type SkeletonShape } from './Skeleton';
+
+interface LoadPlaceholderProps {
+  loadState: LoadState<unknown>;
+  shape: SkeletonShape;
+}
+
+/** Stands in for data that is loading, failed to load or needs the connection. */
+export function LoadPlaceholder({ loadState, shape }: LoadPlaceholderProps): ReactElement {
+  const { t } = useTranslation();
+  const { problem } = loadState;
+  const failureText = problem && problem !== 'offline' ? t(`failure.${problem}`) : null;
+  useAnnouncement(failureText);
+
+  if (problem === 'offline') {
+    return (
+      <EmptyState
+        icon="lan-disconnect"
+        title={t('common.needsComputer')}
+        hint={t('common.needsComputerHint')}
+      />
+    );
+  }
+  if (!failureText) return <Skeleton shape={shape} />;
+  return (
+    <EmptyState icon="alert-circle-outline" title={t('common.loadFailed')} hint={failureText}>
+      <ActionButton
+        label={t('common.retry')}
+        icon="refresh"
+        onPress={() => void loadState.reload()}
+      />
+    </EmptyState>
+  );
+}
+
+/** Stands in for a list that loaded and has no items. */
+export function EmptyListState({
+  loadState,
+  ...props
+}: EmptyStateProps & { loadState: LoadState<unknown> }): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = loadState.problem === 'offline';
+  return (
+    <EmptyState {...props}>
+      <ActionButton
+        label={t('common.refresh')}
+        icon="refresh"
+        onPress={isOffline ? undefined : () => void loadState.reload()}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { i18n } from '../i18n';
+import type { DeviceServices } from '../services/device/DeviceServices';
+import type { Notice } from '../store/Notice';
+import { commonStyles, spacing } from '../theme/layout';
+import { MessageBanner } from './MessageBanner';
+
+const VISIBILITY_MS = { success: 2_500, error: 6_000 };
+
+export function showToast(type: 'success' | 'error', message: string): void {
+  Toast.show({ type, text1: message, visibilityTime: VISIBILITY_MS[type] });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function presentNotice(notice: Notice, deviceServices: DeviceServices): void {
+  deviceServices.playHaptic(notice.type === 'failed' ? 'failure' : 'confirmation');
+  if (notice.type === 'failed') showToast('error', i18n.t(`failure.${notice.failure}`));
+  if (notice.type === 'itemAdded')
+    showToast('success', i18n.t('schedule.added', { title: notice.title }));
+}
+
+function ToastContent({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
+  if (!isVisible || text1 === undefined) return null;
+  const isError = type === 'error';
+  return (
+    <View style={[commonStyles.readableColumn, styles.toast]}>
+      <MessageBanner
+        tone={isError ? 'error' : 'success'}
+        icon={isError ? 'alert-circle' : 'check-circle'}
+        title={text1}
+      />
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { success: ToastContent, error: ToastContent };
+
+/** Taps pass through, so a toast never takes one that was meant for the control under it. */
+export function NoticeToast(): ReactElement {
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={spacing.sm}
+        avoidKeyboard={false}
+        swipeable={false}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { pointerEvents: 'none', overflow: 'hidden' },
+  toast: { paddingHorizontal: spacing.lg, pointerEvents: 'none' },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useItemState } from '../hooks/useLiveItem';
+import { useRouteNavigation } from '../hooks/useRouteNavigation';
+import type { Presentation } from '../types/media';
+import { ListRow } from './ListRow';
+import { RemoteImage } from './RemoteImage';
+
+export function PresentationRow({ presentation }: { presentation: Presentation }): ReactElement {
+  const { t } = useTranslation();
+  const { id, title, slides, slideCount, isPreparing } = presentation;
+  const navigation = useRouteNavigation();
+
+  function openPresentation(): void {
+    Keyboard.dismiss();
+    navigation.navigate('Slides', { presentationId: id });
+  }
+
+  // The image lies over the row instead of inside it, because its retry button is a control too.
+  return (
+    <View style={styles.row}>
+      <ListRow
+        leading={<View style={styles.thumbnailSpace} />}
+        title={title}
+        detail={
+          isPreparing
+            ? t('presentations.preparing')
+            : t('presentations.slideCount', { count: slideCount })
+        }
+        state={useItemState((item) => item.kind === 'presentation' && item.refId === id)}
+        onPress={openPresentation}
+      />
+      <RemoteImage thumbUrl={slides[0]?.thumbUrl} contentFit="cover" style={styles.thumbnail} />
+    </View>
+  );
+}
+
+const THUMBNAIL_SIZE = { width: 112, height: 63 };
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center' },
+  thumbnailSpace: { ...THUMBNAIL_SIZE, marginVertical: 4 },
+  thumbnail: { ...THUMBNAIL_SIZE, position: 'absolute' },
+});

@@ -1,0 +1,97 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useVerses } from '../../hooks/useBible';
+import { useItemState } from '../../hooks/useLiveItem';
+import type { LoadState } from '../../hooks/useLoadState';
+import { commonStyles, radii, spacing } from '../../theme/layout';
+import type { BibleRange, Verse } from '../../types/bible';
+import { createBibleRef, MAX_RANGE_VERSE_COUNT } from '../../utils/bibleRange';
+import { isSameItem } from '../../utils/projectedItem';
+import { isVerseInRange } from '../../utils/verseSelection';
+import { AppText, PassageText } from '../AppText';
+import { Icon } from '../Icon';
+import { ItemActions } from '../ItemActions';
+import { KindIcon } from '../KindIcon';
+import { describeItem, StateBadge, stateSurfaces } from '../StateBadge';
+import { TapTarget } from '../TapTarget';
+
+interface ReferenceCardProps {
+  bookName: string;
+  range: BibleRange;
+  onOpen: () => void;
+}
+
+/** Why the range cannot be projected, or null when it can. */
+function describeRangeProblem(
+  t: TFunction,
+  { bookName, range }: ReferenceCardProps,
+  { data: verses, problem }: LoadState<Verse[]>,
+): string | null {
+  if (!verses) {
+    if (problem === 'offline') return t('common.needsComputer');
+    return problem ? t(`failure.${problem}`) : t('common.loading');
+  }
+  const chapter = `${bookName} ${range.chapter}`;
+  const lastVerse = verses.at(-1)?.verse ?? 0;
+  if (range.toVerse > lastVerse) return t('bible.missingVerse', { chapter, count: lastVerse });
+  const verseCount = verses.filter(({ verse }) => isVerseInRange(verse, range)).length;
+  if (verseCount === 0) return t('bible.skippedVerse', { chapter, verse: range.fromVerse });
+  return verseCount > MAX_RANGE_VERSE_COUNT
+    ? t('bible.rangeTooLong', { max: MAX_RANGE_VERSE_COUNT })
+    : null;
+}
+
+/** A typed verse or range, with its text and its actions. */
+export function ReferenceCard(props: ReferenceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { bookName, range, onOpen } = props;
+  const verses = useVerses(range);
+  const itemRef = createBibleRef(bookName, range);
+  const state = useItemState((item) => isSameItem(item, itemRef));
+  const problem = describeRangeProblem(t, props, verses);
+  const rangeVerses = verses.data?.filter(({ verse }) => isVerseInRange(verse, range)) ?? [];
+
+  // The buttons stand above the text, so the keyboard does not cover them and loading does not move them.
+  return (
+    <View style={[commonStyles.panel, styles.card, stateSurfaces[state]]}>
+      <TapTarget
+        accessibilityLabel={describeItem(t, [itemRef.title], state)}
+        onPress={onOpen}
+        style={styles.titleRow}
+      >
+        <KindIcon kind="bible" />
+        <AppText variant="subtitle" style={commonStyles.fill}>
+          {itemRef.title}
+        </AppText>
+        <StateBadge state={state} />
+        <Icon name="chevron-right" />
+      </TapTarget>
+      <ItemActions item={problem ? null : itemRef} />
+      {problem ? (
+        <AppText
+          variant="description"
+          role="alert"
+          color={verses.data ? 'warningIndicator' : undefined}
+        >
+          {problem}
+        </AppText>
+      ) : (
+        <PassageText variant="scripture" numberOfLines={8}>
+          {rangeVerses.map(({ text }) => text).join(' ')}
+        </PassageText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    borderRadius: radii.control,
+  },
+});

@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLibraryList, useRefetchOnVisit } from '../hooks/useLibraryList';
+import type { LoadState } from '../hooks/useLoadState';
+import type { LibraryListName } from '../services/desktop/DesktopClient';
+import type { LibraryList } from '../store/library';
+import { showToast } from './NoticeToast';
+
+/** A screen's own list: fetched on each visit, with a toast when only the saved one can be shown. */
+export function useVisitedList<Name extends LibraryListName>(
+  listName: Name,
+): LoadState<LibraryList<Name>> {
+  const { t } = useTranslation();
+  const list = useLibraryList(listName);
+  useRefetchOnVisit(listName);
+  const failure = list.data && list.problem !== 'offline' ? list.problem : null;
+  useEffect(() => {
+    if (failure) showToast('error', t(`failure.${failure}`));
+  }, [failure, t]);
+  return list;
+}

@@ -1,0 +1,40 @@
+import { getLiveItemRef } from '../store/statusStore';
+import type { ItemKind, LiveItem, ProjectedItemRef } from '../types/projection';
+import { useProjectionStore, useStatusStore } from './stores';
+import { useIsOnline } from './useConnection';
+
+export type ItemState = 'idle' | 'live' | 'pending' | 'waiting';
+
+/** Null while not online: the last report may no longer be true. */
+export function useLiveItem(): LiveItem | null {
+  const isOnline = useIsOnline();
+  return useStatusStore((store) => (isOnline ? (store.status?.current ?? null) : null));
+}
+
+export function useLiveItemOfKind(kind: ItemKind): ProjectedItemRef | null {
+  const liveItem = useLiveItem();
+  return liveItem?.kind === kind ? liveItem : null;
+}
+
+export function useIsAwaitingApproval(): boolean {
+  return useStatusStore(({ approvals }) =>
+    approvals.some((approval) => approval.action === 'project' && !approval.isSuperseded),
+  );
+}
+
+/** Selects booleans, so that a change re-renders only the rows whose state it affects. */
+export function useItemState(matchesItem: (item: ProjectedItemRef) => boolean): ItemState {
+  const isOnline = useIsOnline();
+  const isAwaitingApproval = useIsAwaitingApproval();
+  const isLive = useStatusStore(({ status }) => {
+    const liveItem = getLiveItemRef(status);
+    return isOnline && liveItem !== null && matchesItem(liveItem);
+  });
+  const isPending = useProjectionStore(
+    ({ pendingCommand }) =>
+      pendingCommand?.type === 'projectItem' && matchesItem(pendingCommand.item),
+  );
+  if (isLive) return 'live';
+  if (isPending) return isAwaitingApproval ? 'waiting' : 'pending';
+  return 'idle';
+}

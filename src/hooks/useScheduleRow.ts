@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import type { ScheduleItem } from '../types/schedule';
+import { matchesLiveItem } from '../utils/scheduleCursor';
+import { useProjectionStore, useScheduleStore, useStatusStore } from './stores';
+import { useIsAvailable, useIsOnline } from './useConnection';
+import { useLibraryList } from './useLibraryList';
+import { useIsAwaitingApproval, type ItemState } from './useLiveItem';
+import { useSong, useSongbookNames } from './useSongs';
+
+function useScheduleItemState(item: ScheduleItem): ItemState {
+  const isOnline = useIsOnline();
+  const isAwaitingApproval = useIsAwaitingApproval();
+  const isCursor = useScheduleStore((store) => store.cursorItemId === item.id);
+  const isLive = useStatusStore(({ status }) =>
+    isOnline && isCursor && status?.current ? matchesLiveItem(item, status.current) : false,
+  );
+  const isPending = useProjectionStore(
+    ({ pendingCommand }) =>
+      pendingCommand?.type === 'projectScheduleItem' && pendingCommand.itemId === item.id,
+  );
+  if (isPending && isAwaitingApproval) return 'waiting';
+  if (isLive) return 'live';
+  return isPending ? 'pending' : 'idle';
+}
+
+function useScheduleItemDetail({ kind, refId, unsupportedType }: ScheduleItem): string {
+  const { t } = useTranslation();
+  const song = useSong(kind === 'song' ? refId : null);
+  const getSongbookName = useSongbookNames();
+  const pictures = useLibraryList('pictures').data;
+  const presentations = useLibraryList('presentations').data;
+
+  switch (kind) {
+    case 'song':
+      return (
+        (song && [getSongbookName(song.songbookId), song.number].join(' ').trim()) ||
+        t('schedule.song')
+      );
+    case 'bible':
+      return t('bible.reading');
+    case 'picture':
+      if (pictures?.some(({ folderId }) => folderId === refId)) return t('pictures.folder');
+      return pictures?.find(({ id }) => id === refId)?.folder || t('pictures.picture');
+    case 'presentation': {
+      const count = presentations?.find(({ id }) => id === refId)?.slideCount;
+      return count ? t('presentations.slideCount', { count }) : t('presentations.presentation');
+    }
+    case 'heading':
+    case 'unsupported':
+      return t(`schedule.unsupportedType.${unsupportedType ?? 'other'}`);
+  }
+}
+
+interface ScheduleRow {
+  state: ItemState;
+  detail: string;
+  /** Undefined when the row cannot be projected now. */
+  projectRow: (() => void) | undefined;
+}
+
+export function useScheduleRow(item: ScheduleItem): ScheduleRow {
+  const canProject = useIsAvailable('canProjectItem') && item.isProjectable;
+  const projectScheduleItem = useProjectionStore((store) => store.projectScheduleItem);
+  return {
+    state: useScheduleItemState(item),
+    detail: useScheduleItemDetail(item),
+    projectRow: canProject ? () => void projectScheduleItem(item) : undefined,
+  };
+}

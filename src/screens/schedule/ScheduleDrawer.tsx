@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { LoadPlaceholder } from '../../components/LoadPlaceholder';
+import { showToast } from '../../components/NoticeToast';
+import { HeaderBar, HeaderTitle } from '../../components/ScreenHeader';
+import { useDesktopSession } from '../../hooks/appContexts';
+import { useScheduleStore, useStatusStore } from '../../hooks/stores';
+import { useIsOffline, useIsOnline } from '../../hooks/useConnection';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { colors } from '../../theme/colors';
+import { commonStyles, spacing } from '../../theme/layout';
+import { maxFontScale } from '../../theme/typography';
+import { ScheduleList } from './ScheduleList';
+
+const SCHEDULE_CAPABILITIES = ['canProjectItem', 'canRemoveItem', 'canReorderItems'] as const;
+
+/** Says why an action of the list is missing or disabled. */
+function RestrictionNotes(): ReactElement | null {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const capabilities = useStatusStore((store) => store.status?.capabilities);
+  const restrictions = SCHEDULE_CAPABILITIES.filter((name) => capabilities?.[name] === false);
+  const notes = isOffline
+    ? [t('schedule.offline')]
+    : restrictions.map((name) => t(`permission.${name}`));
+  if (notes.length === 0) return null;
+  return (
+    <AppText variant="secondary" maxFontSizeMultiplier={maxFontScale.bar} style={styles.notes}>
+      {notes.join(' ')}
+    </AppText>
+  );
+}
+
+export function ScheduleDrawer(): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { scheduleStore } = useDesktopSession();
+  const isOnline = useIsOnline();
+  const isOffline = useIsOffline();
+  const schedule = useScheduleStore((store) => store.schedule);
+  const loadFailure = useScheduleStore((store) => store.loadFailure);
+  const refreshProps = useRefreshControl(reloadSchedule);
+  const count = schedule?.items.filter((item) => item.kind !== 'heading').length;
+
+  async function reloadSchedule(): Promise<void> {
+    await scheduleStore.getState().refreshSchedule();
+    const failure = scheduleStore.getState().loadFailure;
+    if (failure && schedule) showToast('error', t(`failure.${failure}`));
+  }
+
+  function renderContent(): ReactElement {
+    if (!schedule) {
+      const problem = isOffline ? 'offline' : loadFailure;
+      return (
+        <LoadPlaceholder
+          loadState={{ data: undefined, problem, reload: reloadSchedule }}
+          shape="rows"
+        />
+      );
+    }
+    if (schedule.items.length === 0)
+      return <EmptyState icon="playlist-plus" hint={t('schedule.empty')} />;
+    return (
+      <>
+        <ScheduleList schedule={schedule} {...refreshProps} />
+        <RestrictionNotes />
+      </>
+    );
+  }
+
+  return (
+    <View
+      testID="schedule-drawer"
+      style={[commonStyles.fill, { paddingTop: insets.top, paddingLeft: insets.left }]}
+    >
+      <View style={styles.header}>
+        <HeaderBar>
+          <HeaderTitle
+            title={t('schedule.title')}
+            subtitle={count ? t('schedule.count', { count }) : undefined}
+          />
+          <IconButton
+            icon="refresh"
+            label={t('schedule.refresh')}
+            isBusy={refreshProps.refreshing}
+            onPress={isOnline ? refreshProps.onRefresh : undefined}
+          />
+        </HeaderBar>
+      </View>
+      {renderContent()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: spacing.sm },
+  notes: {
+    paddingHorizontal: 20,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.panelOutline,
+  },
+});
