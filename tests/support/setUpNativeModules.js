@@ -31,4 +31,12 @@ jest.mock('expo-constants', () => {
   return { ...constantsModule, __esModule: true, default: { expoConfig } };
 });
 
+// The preset reports version 1000.0.0, for which the drawer calls a deprecated API that warns.
+const [major, minor, patch] = require('react-native/package.json').version.split('.').map(Number);
+require('react-native').Platform.constants.reactNativeVersion = { major, minor, patch };
+
+// TanStack Query notifies components from a timer, which is outside any `act` scope.
+const { act } = require('@testing-library/react-native');
+require('@tanstack/react-query').notifyManager.setNotifyFunction((notify) => act(notify));
+
 require('react-native-reanimated').setUpTests();
