@@ -21,6 +21,9 @@ import { paperTheme } from './src/theme/libraryThemes';
 import { fontAssets } from './src/theme/typography';
 import type { TimingSettings } from './src/types/connection';
 
+// The splash screen stays until the fonts and the saved connection are loaded.
+void SplashScreen.preventAutoHideAsync();
+
 interface AppProps {
   deviceServices: DeviceServices;
   timing?: TimingSettings;

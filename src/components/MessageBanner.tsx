@@ -7,7 +7,7 @@ import { maxFontScale } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-export type BannerTone = 'warning' | 'error' | 'success' | 'neutral';
+type BannerTone = 'warning' | 'error' | 'success' | 'neutral';
 
 const TONE_COLORS: Record<BannerTone, Record<'icon' | 'background' | 'outline', ColorName>> = {
   warning: { icon: 'warningIndicator', background: 'warningBackground', outline: 'warningOutline' },

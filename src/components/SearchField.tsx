@@ -24,6 +24,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
   return (
     <Searchbar
       {...props}
+      role="searchbox"
       accessibilityLabel={props.placeholder}
       searchAccessibilityLabel={t('common.search')}
       autoCapitalize="none"

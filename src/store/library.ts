@@ -12,7 +12,7 @@ import type { SessionContext } from './SessionContext';
 
 export type LibraryList<Name extends LibraryListName> = CachedListItems[Name][];
 
-export interface LibraryQuery<Data> {
+interface LibraryQuery<Data> {
   queryKey: QueryKey;
   queryFn: () => Promise<Data>;
 }

@@ -5,7 +5,7 @@ import type { ScheduleItem } from '../types/schedule';
 import { isSamePosition } from '../utils/projectedItem';
 import type { SessionContext } from './SessionContext';
 
-export type ScreenCommand =
+type ScreenCommand =
   | { type: 'projectItem'; item: ProjectedItemRef }
   | { type: 'projectScheduleItem'; itemId: string }
   | { type: 'stepSlide' }

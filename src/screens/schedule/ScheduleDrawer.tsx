@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useDrawerStatus } from '@react-navigation/drawer';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +13,7 @@ import { useDesktopSession } from '../../hooks/appContexts';
 import { useScheduleStore, useStatusStore } from '../../hooks/stores';
 import { useIsOffline, useIsOnline } from '../../hooks/useConnection';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useIsDrawerPermanent } from '../../hooks/useWindowLayout';
 import { colors } from '../../theme/colors';
 import { commonStyles, spacing } from '../../theme/layout';
 import { maxFontScale } from '../../theme/typography';
@@ -36,9 +38,8 @@ function RestrictionNotes(): ReactElement | null {
   );
 }
 
-export function ScheduleDrawer(): ReactElement {
+function ScheduleContent(): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const { scheduleStore } = useDesktopSession();
   const isOnline = useIsOnline();
   const isOffline = useIsOffline();
@@ -74,10 +75,7 @@ export function ScheduleDrawer(): ReactElement {
   }
 
   return (
-    <View
-      testID="schedule-drawer"
-      style={[commonStyles.fill, { paddingTop: insets.top, paddingLeft: insets.left }]}
-    >
+    <>
       <View style={styles.header}>
         <HeaderBar>
           <HeaderTitle
@@ -93,6 +91,24 @@ export function ScheduleDrawer(): ReactElement {
         </HeaderBar>
       </View>
       {renderContent()}
+    </>
+  );
+}
+
+export function ScheduleDrawer(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isPermanent = useIsDrawerPermanent();
+  const isOpen = useDrawerStatus() === 'open' || isPermanent;
+  // Mounted at the first opening, so that a long schedule does not slow the launch.
+  const [wasOpened, setWasOpened] = useState(isOpen);
+  if (isOpen && !wasOpened) setWasOpened(true);
+  return (
+    <View
+      testID="schedule-drawer"
+      aria-hidden={!isOpen}
+      style={[commonStyles.fill, { paddingTop: insets.top, paddingLeft: insets.left }]}
+    >
+      {wasOpened && <ScheduleContent />}
     </View>
   );
 }
