@@ -5,7 +5,7 @@ const LAST_NEW_TESTAMENT_BOOK_ID = 66;
 
 const METADATA_PATTERN = /^##(Title|Abbreviation):(.*)$/s;
 const BOOK_HEADER_PATTERN = /^(\d+)\s+(\S.*)\s\d+$/s;
-const VERSE_PATTERN = /^B\d{3}C\d{3}V\d{3}\s+(\d+)\s+(\d+)\s+(\d+)\s(.*)$/s;
+const VERSE_PATTERN = /^B\d{3}C\d{3}V\d{3}\s+(\d+)\s+(\d+)\s+(\d+)(\s.*|)$/s;
 // In the older layout the text follows on the next lines.
 const VERSE_CODE_PATTERN = /^B(\d{3})C(\d{3})V(\d{3})$/;
 

@@ -46,7 +46,7 @@ export class DesktopState {
 
   applySlidePosition(payload: string): void {
     const position = parseJson(payload, slidePositionSchema);
-    if (position.id !== '') this.slidePosition = position;
+    this.slidePosition = position.id === '' ? null : position;
   }
 
   applyDeckBurst(deckPayload: string | undefined, positionPayload: string | undefined): void {

@@ -33,24 +33,30 @@ export interface DownloadOptions {
  * One desktop, in either protocol. Every promise rejects with a `DesktopError`.
  *
  * A screen command resolves after the `statusReceived` event that shows its effect. Its `signal`
- * aborts the steps that are not yet sent. No command is ever retried.
+ * aborts the steps that are not yet sent, and rejects it with `cancelled` at once. No command is
+ * ever retried. Commands that wait behind one that fails as `unreachable` or `outcomeUnknown` are
+ * not sent, and reject with `unreachable` or `timeout`.
  */
 export interface DesktopClient {
   /** The poll. Emits `statusReceived`, and opens the push channel if the protocol has one. */
   refreshStatus(): Promise<void>;
-  /** Closes the push channel until the next `refreshStatus`. Pending approvals continue. */
+  /**
+   * Closes the push channel until the next `refreshStatus`. Pending approvals continue, except a
+   * removal's, whose decision needs that channel: it rejects with `outcomeUnknown`.
+   */
   suspend(): void;
   /** Aborts every request and emits no further event. Safe to call twice. */
   close(): void;
 
   fetchSongbooks(): Promise<Songbook[]>;
+  /** Resolves with the same array while the desktop's list is unchanged. */
   fetchSongs(): Promise<Song[]>;
   fetchSongSections(songId: string, signal?: AbortSignal): Promise<SongSection[]>;
   /** The desktop's primary translation is first. Empty when no Bible is loaded. */
   fetchTranslations(): Promise<BibleTranslation[]>;
   /** Keeps a translation in memory; `fetchTranslations` then includes its books. */
   downloadTranslation(translationId: string, options: DownloadOptions): Promise<void>;
-  /** Ascending, with each verse number once. */
+  /** Ascending, with each verse number once. Downloads the translation if that is needed. */
   fetchVerses(chapterRef: BibleChapterRef): Promise<Verse[]>;
   /** Grouped by folder, in the desktop's order. */
   fetchPictures(): Promise<Picture[]>;

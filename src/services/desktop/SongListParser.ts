@@ -14,12 +14,14 @@ export function assertSongCountWithinLimit(songCount: number): void {
 }
 
 async function computeChecksum(text: string): Promise<string> {
+  // Read once: without a JIT, a global lookup per character dominates the loop.
+  const { imul } = Math;
   let hash = FNV_OFFSET_BASIS;
   for (let start = 0; start < text.length; start += CHARACTERS_PER_SLICE) {
     if (start > 0) await yieldToEventLoop();
     const end = Math.min(start + CHARACTERS_PER_SLICE, text.length);
     for (let index = start; index < end; index += 1) {
-      hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
+      hash = imul(hash ^ text.charCodeAt(index), FNV_PRIME);
     }
   }
   return `${text.length}:${hash}`;

@@ -31,6 +31,8 @@ export class PictureLibrary {
   private readonly folderCache = new PromiseCache<PictureFolder | null>(MAX_CACHED_FOLDER_COUNT);
   /** The id of a folder that was open stays valid until the desktop restarts. */
   private readonly openedIdsByPath = new Map<string, string>();
+  /** A select opens its folder on the desktop, which must not move that folder in the list. */
+  private readonly pathsInListOrder = new Set<string>();
   private readonly rescanCountsByRowId = new Map<string, number>();
   private rescanTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -40,7 +42,7 @@ export class PictureLibrary {
     private readonly onListChanged: () => void,
   ) {}
 
-  /** The open folder, then the folders of the schedule. */
+  /** The open folder and the folders of the schedule. */
   async fetchPictures(): Promise<Picture[]> {
     const foldersByPath = new Map<string, PictureFolder>();
     const openFolder = await this.requestFolder('/api/pictures');
@@ -54,9 +56,10 @@ export class PictureLibrary {
       if (folder) foldersByPath.set(folder.path, folder);
       else this.scheduleRescan(row.id);
     }
-    return [...foldersByPath.values()].flatMap(({ images }) =>
-      images.map(({ picture }) => picture),
-    );
+    for (const path of foldersByPath.keys()) this.pathsInListOrder.add(path);
+    return [...this.pathsInListOrder]
+      .flatMap((path) => foldersByPath.get(path)?.images ?? [])
+      .map(({ picture }) => picture);
   }
 
   /** Refetches the first listing of the folder that has the file, or any file when null. */

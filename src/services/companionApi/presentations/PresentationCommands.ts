@@ -1,7 +1,7 @@
 import type { TimingSettings } from '../../../types/connection';
 import type { ProjectedItemRef } from '../../../types/projection';
 import type { CommandTurn } from '../../desktop/CommandQueue';
-import { DesktopError } from '../../desktop/DesktopError';
+import { DesktopError, getFailureKind } from '../../desktop/DesktopError';
 import type { OperationScope } from '../../desktop/OperationScope';
 import { computeDeckId } from '../desktopPaths';
 import type { DesktopState } from '../DesktopState';
@@ -35,6 +35,8 @@ function assertSlideExists(deck: Deck, slideIndex: number): void {
 
 export class PresentationCommands {
   private load: DeckLoad | null = null;
+  /** No event announces that a deck was closed, so one that ignored a select is opened again. */
+  private unresponsiveDeck: Deck | null = null;
 
   constructor(private readonly options: PresentationCommandsOptions) {}
 
@@ -111,9 +113,16 @@ export class PresentationCommands {
     const { screen, state } = this.options;
     const { openDeck, slidePosition } = state;
     if (this.load || openDeck?.id !== deckId || slidePosition?.id !== deckId) return false;
+    if (openDeck === this.unresponsiveDeck) return false;
     assertSlideExists(openDeck, slideIndex);
-    await selectSlide(screen, turn, deckId, slideIndex);
-    return true;
+    try {
+      await selectSlide(screen, turn, deckId, slideIndex);
+      return true;
+    } catch (error) {
+      const isIgnored = getFailureKind(error) === 'outcomeUnknown' && !turn.signal?.aborted;
+      if (isIgnored) this.unresponsiveDeck = openDeck;
+      throw error;
+    }
   }
 
   /** Projecting a deck whose file is missing would put the previous deck on screen. */

@@ -35,8 +35,9 @@ function isEqualIgnoringCase(first: string, second: string): boolean {
   return first.toLowerCase() === second.toLowerCase();
 }
 
-function hasNumericNumber({ song }: CatalogEntry): boolean {
-  return /^\d+$/.test(song.number ?? '');
+/** The desktop holds a song number in a 32-bit integer. */
+function isNumeric(number: string | null): boolean {
+  return /^0*\d{1,9}$/.test(number ?? '');
 }
 
 function compareAuthors(first: CatalogEntry, second: CatalogEntry): number {
@@ -53,7 +54,7 @@ function createEntry(songbook: string, { id, number, title, author }: CatalogSon
     ...(author && { author }),
     sections: null,
   };
-  const songNumber = /^\d+$/.test(number) ? Number(number) : 0;
+  const songNumber = isNumeric(number) ? Number(number) : 0;
   return { song, desktopIndex: id, songNumber, title, songbook };
 }
 
@@ -97,7 +98,10 @@ export class SongCatalog {
   /** A live frame names no songbook, so several songs can match it. */
   findByLiveFrame(title: string, songNumber: number): CatalogEntry[] {
     return this.findByTitle(title).filter(
-      (entry) => entry.title === title && entry.songNumber === songNumber,
+      (entry) =>
+        entry.title === title &&
+        // The desktop also reads signs and other scripts' digits as numbers.
+        (entry.songNumber === songNumber || (entry.song.number && !isNumeric(entry.song.number))),
     );
   }
 
@@ -114,10 +118,13 @@ export class SongCatalog {
   findAsDesktop({ songNumber, title, songbook }: SongReference): CatalogEntry | undefined {
     const hasNumber = (entry: CatalogEntry): boolean =>
       entry.songNumber === songNumber &&
-      hasNumericNumber(entry) &&
+      isNumeric(entry.song.number) &&
       isEqualIgnoringCase(entry.songbook, songbook);
-    const entries = this.findByTitle(title);
-    return entries.find(hasNumber) ?? [...this.entriesById.values()].find(hasNumber) ?? entries[0];
+    return (
+      this.findByTitle(title.trim()).find(hasNumber) ??
+      [...this.entriesById.values()].find(hasNumber) ??
+      this.findByTitle(title)[0]
+    );
   }
 
   /** In the desktop's order. */
