@@ -40,7 +40,12 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
       accessibilityLabel={props.accessibilityLabel ?? label}
       aria-busy={isBusy}
       onPress={onPress}
-      style={[styles.button, styles[isDimmed ? 'disabled' : variant], props.style]}
+      style={[
+        styles.button,
+        styles[isDimmed ? 'disabled' : variant],
+        props.isLabelHidden && styles.iconOnly,
+        props.style,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} style={styles.spinner} />}
       {icon && !isBusy && <Icon name={icon} size={props.isLabelHidden ? 24 : 20} color={color} />}
@@ -70,7 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 10,
+    paddingHorizontal: 14,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
     borderWidth: 1,
@@ -80,6 +85,7 @@ const styles = StyleSheet.create({
   destructive: secondarySurface,
   plain: { borderWidth: 0 },
   disabled: { backgroundColor: colors.panelBackground, borderColor: colors.panelOutline },
+  iconOnly: { paddingHorizontal: 0 },
   label: { flexShrink: 1, textAlign: 'center' },
   spinner: { width: 20, height: 20 },
 });

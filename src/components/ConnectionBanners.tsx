@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useConnectionStore, useStatusStore } from '../hooks/stores';
 import { useIsOnline } from '../hooks/useConnection';
 import { useRouteNavigation } from '../hooks/useRouteNavigation';
@@ -22,40 +22,38 @@ function OfflineBanner({ failure }: { failure: FailureKind }): ReactElement {
       icon="wifi-off"
       title={t('connection.offlineTitle')}
       detail={isSilent ? t('connection.offlineHint') : t(`failure.${failure}`)}
+      link={{
+        label: t('help.title'),
+        onPress: () => navigation.navigate('ConnectionHelp', { address: null }, { pop: true }),
+      }}
     >
-      <View style={styles.actions}>
-        <IconButton
-          icon="help-circle-outline"
-          label={t('help.title')}
-          onPress={() => navigation.navigate('ConnectionHelp', { address: null })}
-        />
-        <ActionButton
-          label={t('connection.reconnect')}
-          isBusy={isReconnecting}
-          onPress={reconnect}
-        />
-      </View>
+      <ActionButton label={t('connection.reconnect')} isBusy={isReconnecting} onPress={reconnect} />
     </MessageBanner>
   );
 }
 
 function VersionBanner({ version }: { version: string }): ReactElement {
   const { t } = useTranslation();
+  const dismissWarning = useStatusStore((store) => store.dismissVersionWarning);
   return (
     <MessageBanner
       tone="warning"
       icon="alert-outline"
       title={t('connection.versionTitle', { version })}
       detail={t('connection.versionHint')}
-    />
+    >
+      <IconButton icon="close" label={t('common.close')} onPress={dismissWarning} />
+    </MessageBanner>
   );
 }
 
 export function ConnectionBanners(): ReactElement | null {
   const isOnline = useIsOnline();
   const failure = useConnectionStore((store) => store.failure);
-  const unsupportedVersion = useStatusStore(({ status }) =>
-    isOnline && status?.isVersionSupported === false ? status.version : null,
+  const unsupportedVersion = useStatusStore(({ status, isVersionWarningDismissed }) =>
+    isOnline && !isVersionWarningDismissed && status?.isVersionSupported === false
+      ? status.version
+      : null,
   );
   if (!failure && unsupportedVersion === null) return null;
   return (
@@ -65,5 +63,3 @@ export function ConnectionBanners(): ReactElement | null {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ actions: { flexDirection: 'row' } });

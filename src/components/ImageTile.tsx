@@ -13,6 +13,7 @@ interface ImageTileProps {
   thumbUrl: string | undefined;
   label: string;
   state: ItemState;
+  isSelected?: boolean;
   aspectRatio: number;
   contentFit: ImageContentFit;
   hasPriority?: boolean;
@@ -22,7 +23,7 @@ interface ImageTileProps {
 /** A picture or a slide that can be tapped, outlined and badged with its state. */
 export function ImageTile(props: ImageTileProps): ReactElement {
   const { t } = useTranslation();
-  const { label, state, aspectRatio, onPress, ...imageProps } = props;
+  const { label, state, isSelected, aspectRatio, onPress, ...imageProps } = props;
   const outline = state !== 'idle' && {
     borderWidth: 2,
     borderColor: stateSurfaces[state].borderColor,
@@ -31,6 +32,7 @@ export function ImageTile(props: ImageTileProps): ReactElement {
     <RemoteImage {...imageProps} style={{ aspectRatio }}>
       <TapTarget
         accessibilityLabel={describeItem(t, [label], state)}
+        aria-selected={isSelected}
         onPress={onPress}
         style={[StyleSheet.absoluteFill, styles.target, outline]}
       >

@@ -6,6 +6,7 @@ import { commonStyles, radii, spacing } from '../theme/layout';
 import { maxFontScale } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { TapTarget } from './TapTarget';
 
 type BannerTone = 'warning' | 'error' | 'success' | 'neutral';
 
@@ -25,39 +26,62 @@ interface MessageBannerProps {
   icon: IconName;
   title: string;
   detail?: string;
+  /** Shown under the detail. The whole message is its touch target. */
+  link?: { label: string; onPress: () => void };
   /** Buttons. They stand beside the text where they fit, and below it otherwise. */
   children?: ReactNode;
 }
 
-export function MessageBanner({
-  tone,
-  icon,
-  title,
-  detail,
-  children,
-}: MessageBannerProps): ReactElement {
-  const { icon: iconColor, background, outline } = TONE_COLORS[tone];
+function BannerMessage({ tone, icon, title, detail, link }: MessageBannerProps): ReactElement {
+  const textProps = { maxFontSizeMultiplier: maxFontScale.bar, numberOfLines: 6 };
+  return (
+    <>
+      <Icon name={icon} color={TONE_COLORS[tone].icon} />
+      <View style={commonStyles.fill}>
+        <AppText variant="label" {...textProps}>
+          {title}
+        </AppText>
+        {!!detail && (
+          <AppText variant="secondary" {...textProps}>
+            {detail}
+          </AppText>
+        )}
+        {link && (
+          <AppText
+            variant="secondary"
+            color={TONE_COLORS[tone].icon}
+            {...textProps}
+            style={styles.link}
+          >
+            {link.label}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+}
+
+export function MessageBanner(props: MessageBannerProps): ReactElement {
+  const { tone, title, detail, link, children } = props;
+  const { background, outline } = TONE_COLORS[tone];
   const toneStyle = { backgroundColor: colors[background], borderColor: colors[outline] };
   return (
     <Surface elevation={0} mode="flat" style={[styles.banner, toneStyle]}>
       <View style={styles.content}>
-        <View style={styles.message}>
-          <Icon name={icon} color={iconColor} />
-          <View style={commonStyles.fill}>
-            <AppText variant="label" maxFontSizeMultiplier={maxFontScale.bar} numberOfLines={5}>
-              {title}
-            </AppText>
-            {!!detail && (
-              <AppText
-                variant="secondary"
-                maxFontSizeMultiplier={maxFontScale.bar}
-                numberOfLines={6}
-              >
-                {detail}
-              </AppText>
-            )}
+        {link ? (
+          <TapTarget
+            accessibilityLabel={link.label}
+            accessibilityHint={`${title}. ${detail ?? ''}`}
+            onPress={link.onPress}
+            style={styles.message}
+          >
+            <BannerMessage {...props} />
+          </TapTarget>
+        ) : (
+          <View accessible style={styles.message}>
+            <BannerMessage {...props} />
           </View>
-        </View>
+        )}
         {children}
       </View>
     </Surface>
@@ -76,10 +100,12 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
-    flexBasis: 150,
+    flexBasis: 140,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.xs,
+    borderRadius: radii.badge,
   },
+  link: { textDecorationLine: 'underline' },
 });

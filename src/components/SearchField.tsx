@@ -53,7 +53,11 @@ export function SearchField(props: SearchFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  field: { borderRadius: radii.control, borderColor: colors.controlOutline },
+  field: {
+    height: sizes.touchTarget + 2,
+    borderRadius: radii.control,
+    borderColor: colors.controlOutline,
+  },
   activeField: { borderColor: colors.inputOutline },
   input: {
     minHeight: sizes.touchTarget,

@@ -11,6 +11,8 @@ export interface StatusStore {
   /** What Restore shows again. Null while something is live. */
   clearedItem: ProjectedItemRef | null;
   projectionHistory: ProjectedItemRef[];
+  isVersionWarningDismissed: boolean;
+  dismissVersionWarning: () => void;
   receiveStatus: (status: ServerStatus) => void;
   receiveApprovals: (approvals: PendingApproval[]) => void;
 }
@@ -26,7 +28,11 @@ export function createStatusStore(): StoreApi<StatusStore> {
     approvals: [],
     clearedItem: null,
     projectionHistory: [],
+    isVersionWarningDismissed: false,
 
+    dismissVersionWarning() {
+      set({ isVersionWarningDismissed: true });
+    },
     receiveStatus(receivedStatus) {
       const { status: previousStatus, projectionHistory } = get();
       // Unchanged parts keep their identity, so an idle poll renders nothing.

@@ -18,8 +18,7 @@ export const commonStyles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   buttonRow: { flexDirection: 'row', gap: spacing.sm },
-  /** Shares the row by label length, so a long translation takes room from a short one. */
-  rowButton: { flexGrow: 1, flexShrink: 1, minWidth: '36%' },
+  rowButton: { flex: 1, paddingHorizontal: spacing.sm },
   readableColumn: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
   centered: { alignItems: 'center', justifyContent: 'center' },
   centeredText: { textAlign: 'center' },

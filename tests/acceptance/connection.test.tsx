@@ -49,7 +49,7 @@ describe.each(PROTOCOLS)('%s protocol', (protocol) => {
 
   test('Acceptance 11: offline, the banner shows, Project is disabled and songs stay searchable', async () => {
     const { desktop } = await launchConnectedApp(protocol);
-    await openSong('amazing', /Amazing Grace/);
+    await openSong('amazing', /^12, Amazing Grace, Hymnal/);
     await screen.findByRole('button', { name: /^Verse 1/ });
 
     await desktop.stop();

@@ -86,6 +86,7 @@ export function LiveItemLine(): ReactElement {
           variant="plain"
           icon="restore"
           onPress={restoreItem}
+          style={styles.restore}
         />
       )}
     </IdleLine>
@@ -95,6 +96,7 @@ export function LiveItemLine(): ReactElement {
 const styles = StyleSheet.create({
   line: { minHeight: sizes.touchTarget, borderRadius: radii.badge },
   texts: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  restore: { paddingHorizontal: spacing.xs },
   title: { flexShrink: 1 },
   detail: { maxWidth: '55%', flexShrink: 0 },
 });

@@ -42,7 +42,7 @@ export function ProjectionControls(): ReactElement {
 
 const styles = StyleSheet.create({
   // The margin keeps a thumb that aims for Previous away from Clear screen.
-  clear: { flex: 13, marginRight: spacing.xs },
-  previous: { flex: 3 },
-  next: { flex: 10 },
+  clear: { flex: 14, marginRight: spacing.xs, paddingHorizontal: 6 },
+  previous: { flex: 5 },
+  next: { flex: 11, paddingHorizontal: 6 },
 });

@@ -1,21 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
 import { ItemActions } from '../../components/ItemActions';
 import { MissingItemScreen } from '../../components/MissingItemScreen';
 import { RemoteImage } from '../../components/RemoteImage';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { describeItem, StateBadge, stateSurfaces } from '../../components/StateBadge';
-import { StepperRow } from '../../components/StepperRow';
 import { useLibraryList } from '../../hooks/useLibraryList';
 import { useItemState } from '../../hooks/useLiveItem';
 import type { ScreenProps } from '../../hooks/useRouteNavigation';
+import { useLargeImageMaxWidth } from '../../hooks/useWindowLayout';
 import { commonStyles, spacing } from '../../theme/layout';
+import type { Picture } from '../../types/media';
 import type { StepDirection } from '../../types/projection';
 import { findPicture } from '../../utils/pictureFolders';
 import { createPictureRef } from '../../utils/projectedItem';
+import { Filmstrip } from './Filmstrip';
 import { SwipeArea } from './SwipeArea';
+
+const FILMSTRIP_MIN_WINDOW_HEIGHT = 700;
 
 export function PicturePreviewScreen({
   navigation,
@@ -25,44 +31,66 @@ export function PicturePreviewScreen({
   const { pictureId } = route.params;
   const pictures = useLibraryList('pictures');
   const state = useItemState((item) => item.kind === 'picture' && item.refId === pictureId);
+  const { height } = useWindowDimensions();
+  const maxWidth = useLargeImageMaxWidth();
   const match = pictures.data && findPicture(pictures.data, pictureId);
   if (!match) return <MissingItemScreen title={t('pictures.title')} loadState={pictures} />;
   const { folder, index, picture } = match;
 
-  function getPreviewHandler(direction: StepDirection): (() => void) | undefined {
-    const neighbor = folder.pictures[index + direction];
-    return neighbor && (() => navigation.setParams({ pictureId: neighbor.id }));
+  function previewPicture({ id }: Picture): void {
+    navigation.setParams({ pictureId: id });
   }
 
+  function getPreviewHandler(direction: StepDirection): (() => void) | undefined {
+    const neighbor = folder.pictures[index + direction];
+    return neighbor && (() => previewPicture(neighbor));
+  }
+
+  const position = t('common.position', { position: index + 1, total: folder.pictures.length });
   return (
     <ScreenFrame header={<ScreenHeader title={picture.fileName} subtitle={folder.name} />}>
       <ScrollView contentContainerStyle={[commonStyles.scrollContent, styles.content]}>
-        <View style={styles.preview}>
-          <SwipeArea onSwipe={(direction) => getPreviewHandler(direction)?.()}>
-            <RemoteImage
-              thumbUrl={picture.thumbUrl}
-              contentFit="contain"
-              hasPriority
-              style={[commonStyles.panel, commonStyles.fill, stateSurfaces[state]]}
+        <SwipeArea onSwipe={(direction) => getPreviewHandler(direction)?.()}>
+          <RemoteImage
+            thumbUrl={picture.thumbUrl}
+            contentFit="contain"
+            hasPriority
+            style={[commonStyles.panel, styles.image, { maxWidth }, stateSurfaces[state]]}
+          >
+            <View
+              accessible
+              role="img"
+              aria-label={describeItem(t, [picture.fileName], state)}
+              style={styles.overlay}
             >
-              <View
-                accessible
-                role="img"
-                aria-label={describeItem(t, [picture.fileName], state)}
-                style={styles.overlay}
-              >
-                <StateBadge state={state} />
-              </View>
-            </RemoteImage>
-          </SwipeArea>
-        </View>
-        <StepperRow
-          position={t('common.position', { position: index + 1, total: folder.pictures.length })}
-          previousLabel={t('pictures.previous')}
-          nextLabel={t('pictures.next')}
-          onPrevious={getPreviewHandler(-1)}
-          onNext={getPreviewHandler(1)}
-        />
+              <StateBadge state={state} />
+            </View>
+          </RemoteImage>
+          {/* Plain arrows, so that they are not mistaken for the strip's Previous and Next. */}
+          <View style={[commonStyles.row, commonStyles.centered]}>
+            <IconButton
+              icon="arrow-left-thin"
+              label={t('pictures.previous')}
+              onPress={getPreviewHandler(-1)}
+            />
+            <AppText variant="secondary" style={styles.position}>
+              {position}
+            </AppText>
+            <IconButton
+              icon="arrow-right-thin"
+              label={t('pictures.next')}
+              onPress={getPreviewHandler(1)}
+            />
+          </View>
+        </SwipeArea>
+        {height >= FILMSTRIP_MIN_WINDOW_HEIGHT && (
+          <Filmstrip
+            pictures={folder.pictures}
+            selectedIndex={index}
+            params={route.params}
+            onSelect={previewPicture}
+          />
+        )}
         <ItemActions item={createPictureRef(picture)} />
       </ScrollView>
     </ScreenFrame>
@@ -71,6 +99,7 @@ export function PicturePreviewScreen({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  preview: { flex: 1, minHeight: 140 },
-  overlay: { flex: 1, alignItems: 'flex-start', padding: spacing.md },
+  image: { width: '100%', aspectRatio: 16 / 9, alignSelf: 'center' },
+  overlay: { flex: 1, alignItems: 'flex-start', padding: spacing.sm },
+  position: { minWidth: 88, textAlign: 'center' },
 });

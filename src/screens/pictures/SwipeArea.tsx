@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { commonStyles } from '../../theme/layout';
 import type { StepDirection } from '../../types/projection';
 
 const ACTIVATION_DISTANCE = 12;
@@ -28,8 +28,10 @@ export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactElement {
     })
     .onFinalize(() => offsetX.set(withTiming(0, { duration: RETURN_DURATION_MS })));
   return (
-    <GestureDetector gesture={gesture}>
-      <Animated.View style={[commonStyles.fill, animatedStyle]}>{children}</Animated.View>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <Animated.View style={[styles.area, animatedStyle]}>{children}</Animated.View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({ area: { flexGrow: 1, justifyContent: 'center' } });

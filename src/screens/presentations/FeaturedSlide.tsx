@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GroupHeading } from '../../components/GroupHeading';
 import { AddRestrictionNote, AddToScheduleButton } from '../../components/ItemActions';
-import { StepperRow } from '../../components/StepperRow';
 import { useStatusStore } from '../../hooks/stores';
 import { useLiveItemOfKind } from '../../hooks/useLiveItem';
 import { useStep } from '../../hooks/useStep';
+import { useLargeImageMaxWidth } from '../../hooks/useWindowLayout';
 import { commonStyles, spacing } from '../../theme/layout';
 import type { Presentation } from '../../types/media';
 import { createSlideRef, isSameItem } from '../../utils/projectedItem';
 import { SlideTile } from './SlideTile';
-
-const MIN_SLIDE_WIDTH = 400;
-const SLIDE_WIDTH_PER_WINDOW_HEIGHT = 0.6;
+import { StepperRow } from './StepperRow';
 
 /** The live slide, or the one shown last. Its height is constant, so the grid never moves. */
 export function FeaturedSlide({ presentation }: { presentation: Presentation }): ReactElement {
@@ -26,10 +24,7 @@ export function FeaturedSlide({ presentation }: { presentation: Presentation }):
   );
   const stepBack = useStep(-1);
   const stepForward = useStep(1);
-  const maxWidth = Math.max(
-    MIN_SLIDE_WIDTH,
-    useWindowDimensions().height * SLIDE_WIDTH_PER_WINDOW_HEIGHT,
-  );
+  const maxWidth = useLargeImageMaxWidth();
   const position = t('common.position', {
     position: slideIndex + 1,
     total: presentation.slideCount,
@@ -40,8 +35,6 @@ export function FeaturedSlide({ presentation }: { presentation: Presentation }):
         <SlideTile presentation={presentation} slideIndex={slideIndex} isFeatured />
         <StepperRow
           position={isLive ? position : t('presentations.notLive')}
-          previousLabel={t('presentations.previousSlide')}
-          nextLabel={t('presentations.nextSlide')}
           onPrevious={isLive ? stepBack : undefined}
           onNext={isLive ? stepForward : undefined}
         />

@@ -8,17 +8,23 @@ import { TapTarget } from '../../components/TapTarget';
 import { commonStyles, radii, spacing } from '../../theme/layout';
 import { FieldError, FormField } from './FormField';
 import type { ConnectionForm } from './useConnectionForm';
+import type { FieldGroupProps } from './useFormScroll';
 
 // Latin letters and digits, which the keyboard does not add to its dictionary.
 const KEY_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'ascii-capable' : 'visible-password';
 
-interface AccessKeyPanelProps {
+interface AccessKeyPanelProps extends FieldGroupProps {
   form: ConnectionForm;
   /** The desktop asked for a key, which opens the panel. */
   isRequired: boolean;
 }
 
-export function AccessKeyPanel({ form, isRequired }: AccessKeyPanelProps): ReactElement {
+export function AccessKeyPanel({
+  form,
+  isRequired,
+  onLayout,
+  onFocus,
+}: AccessKeyPanelProps): ReactElement {
   const { t } = useTranslation();
   const isInvalid = form.invalidFields.includes('apiKey');
   const needsAttention = isRequired || isInvalid;
@@ -27,7 +33,7 @@ export function AccessKeyPanel({ form, isRequired }: AccessKeyPanelProps): React
 
   const summary = t(form.fields.apiKey ? 'settings.accessKeyEntered' : 'settings.accessKeySummary');
   return (
-    <View style={commonStyles.panel}>
+    <View onLayout={onLayout} style={commonStyles.panel}>
       <TapTarget
         accessibilityLabel={`${t('settings.accessKey')}, ${summary}`}
         aria-expanded={isOpen}
@@ -44,6 +50,7 @@ export function AccessKeyPanel({ form, isRequired }: AccessKeyPanelProps): React
             value={form.fields.apiKey}
             onChangeText={(text) => form.editField('apiKey', text)}
             keyboardType={KEY_KEYBOARD_TYPE}
+            onFocus={onFocus}
             isInvalid={isInvalid}
           />
           {isInvalid && <FieldError message={t('settings.invalidKey')} />}

@@ -6,16 +6,21 @@ import { GroupHeading } from '../../components/GroupHeading';
 import { commonStyles, spacing } from '../../theme/layout';
 import { FieldError, FormField } from './FormField';
 import type { ConnectionForm } from './useConnectionForm';
+import type { FieldGroupProps } from './useFormScroll';
 
 // Both have digits, the dot and letters. Only iOS has the first.
 const HOST_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'url';
 
-export function AddressFields({ form }: { form: ConnectionForm }): ReactElement {
+export function AddressFields({
+  form,
+  onLayout,
+  onFocus,
+}: FieldGroupProps & { form: ConnectionForm }): ReactElement {
   const { t } = useTranslation();
   const isHostInvalid = form.invalidFields.includes('host');
   const isPortInvalid = form.invalidFields.includes('port');
   return (
-    <View>
+    <View onLayout={onLayout}>
       <GroupHeading title={t('settings.typeAddress')} />
       <View style={styles.group}>
         <View style={commonStyles.buttonRow}>
@@ -25,6 +30,7 @@ export function AddressFields({ form }: { form: ConnectionForm }): ReactElement 
             onChangeText={(text) => form.editField('host', text)}
             onBlur={form.normalizeHost}
             keyboardType={HOST_KEYBOARD_TYPE}
+            onFocus={onFocus}
             isInvalid={isHostInvalid}
             style={commonStyles.fill}
           />
@@ -33,6 +39,7 @@ export function AddressFields({ form }: { form: ConnectionForm }): ReactElement 
             value={form.fields.port}
             onChangeText={(text) => form.editField('port', text)}
             keyboardType="number-pad"
+            onFocus={onFocus}
             isInvalid={isPortInvalid}
             style={styles.port}
           />

@@ -20,6 +20,7 @@ import { DiscardGuard } from './DiscardGuard';
 import { TestResultBanner } from './TestResultBanner';
 import { useConnectionForm } from './useConnectionForm';
 import { useConnectionTest } from './useConnectionTest';
+import { useFormScroll } from './useFormScroll';
 
 function FirstRunHeading(): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +47,7 @@ export function ConnectionSettingsScreen({
   const isKeyRejected = useConnectionStore((store) => store.failure === 'invalidKey');
   const form = useConnectionForm(route.params?.address);
   const { testedAddress } = form;
+  const { scrollRef, getGroupProps } = useFormScroll(form.invalidFields);
   const result = useConnectionTest(testedAddress);
   useLocalNetworkHelp(result?.suggestedPort === null ? result.failure : null, testedAddress);
 
@@ -70,6 +72,7 @@ export function ConnectionSettingsScreen({
   return (
     <ScreenFrame header={isConfigured && <ScreenHeader title={t('settings.title')} />}>
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={commonStyles.scrollContent}
       >
@@ -88,8 +91,9 @@ export function ConnectionSettingsScreen({
             style={commonStyles.rowButton}
           />
         </View>
-        <AddressFields form={form} />
+        <AddressFields form={form} {...getGroupProps('address')} />
         <AccessKeyPanel
+          {...getGroupProps('apiKey')}
           form={form}
           isRequired={isKeyRejected || result?.failure === 'invalidKey'}
         />

@@ -13,9 +13,10 @@ import { colors } from '../../theme/colors';
 import { commonStyles, radii } from '../../theme/layout';
 import { maxFontScale, typography } from '../../theme/typography';
 
-interface FormFieldProps extends Omit<TextInputProps, 'style' | 'onBlur'> {
+interface FormFieldProps extends Omit<TextInputProps, 'style' | 'onBlur' | 'onFocus'> {
   label: string;
   isInvalid: boolean;
+  onFocus: () => void;
   onBlur?: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -24,11 +25,17 @@ interface FormFieldProps extends Omit<TextInputProps, 'style' | 'onBlur'> {
 export function FormField({
   label,
   isInvalid,
+  onFocus,
   onBlur,
   style,
   ...inputProps
 }: FormFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    onFocus();
+  }
 
   function handleBlur(): void {
     setIsFocused(false);
@@ -55,7 +62,7 @@ export function FormField({
         selectionColor={colors.bibleTint}
         maxFontSizeMultiplier={maxFontScale.bar}
         {...inputProps}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={handleBlur}
         style={styles.input}
       />

@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useAppEnvironment } from '../../hooks/appContexts';
+import { useOnAppActive } from '../../hooks/useOnAppActive';
 import { findDesktops, type DiscoveredDesktop } from '../../services/discovery/findDesktops';
 import { isScannableAddress } from '../../services/discovery/subnet';
 
 interface DiscoveryState {
   phase: 'searching' | 'finished' | 'noNetwork';
   fraction: number;
+  wasCancelled: boolean;
   desktops: DiscoveredDesktop[];
 }
 
@@ -14,14 +16,30 @@ interface DesktopDiscovery extends DiscoveryState {
   cancelSearch: () => void;
 }
 
-const INITIAL_STATE: DiscoveryState = { phase: 'searching', fraction: 0, desktops: [] };
+const INITIAL_STATE: DiscoveryState = {
+  phase: 'searching',
+  fraction: 0,
+  wasCancelled: false,
+  desktops: [],
+};
 const PROGRESS_STEP_COUNT = 50;
 
 /** Searches while the screen is mounted. */
 export function useDesktopDiscovery(): DesktopDiscovery {
   const { deviceServices } = useAppEnvironment();
   const [state, setState] = useState(INITIAL_STATE);
+  const [searchNumber, setSearchNumber] = useState(0);
   const isSearching = state.phase === 'searching';
+
+  function restartSearch(): void {
+    setState(INITIAL_STATE);
+    setSearchNumber(searchNumber + 1);
+  }
+
+  // The first search on iOS raises the local network prompt, and every probe fails while it is open.
+  useOnAppActive(() => {
+    if (state.desktops.length === 0 && !state.wasCancelled) restartSearch();
+  });
 
   useEffect(() => {
     if (!isSearching) return;
@@ -54,11 +72,12 @@ export function useDesktopDiscovery(): DesktopDiscovery {
       if (!signal.aborted) setState((current) => ({ ...current, phase }));
     });
     return () => controller.abort();
-  }, [deviceServices, isSearching]);
+  }, [deviceServices, isSearching, searchNumber]);
 
   return {
     ...state,
-    restartSearch: () => setState(INITIAL_STATE),
-    cancelSearch: () => setState((current) => ({ ...current, phase: 'finished' })),
+    restartSearch,
+    cancelSearch: () =>
+      setState((current) => ({ ...current, phase: 'finished', wasCancelled: true })),
   };
 }

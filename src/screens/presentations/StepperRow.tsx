@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useContentWidth } from '../hooks/useWindowLayout';
-import { commonStyles } from '../theme/layout';
-import { maxFontScale } from '../theme/typography';
-import { ActionButton } from './ActionButton';
-import { AppText } from './AppText';
+import { useContentWidth } from '../../hooks/useWindowLayout';
+import { commonStyles } from '../../theme/layout';
+import { maxFontScale } from '../../theme/typography';
+import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
 
 const LABELLED_MIN_WIDTH = 360;
 
 interface StepperRowProps {
   position: string;
-  previousLabel: string;
-  nextLabel: string;
   onPrevious: (() => void) | undefined;
   onNext: (() => void) | undefined;
 }
@@ -25,11 +23,11 @@ export function StepperRow(props: StepperRowProps): ReactElement {
     <View style={commonStyles.row}>
       <ActionButton
         label={t('projection.previous')}
-        accessibilityLabel={props.previousLabel}
+        accessibilityLabel={t('presentations.previousSlide')}
         icon="chevron-left"
         isLabelHidden={isLabelHidden}
         onPress={props.onPrevious}
-        style={styles.button}
+        style={commonStyles.rowButton}
       />
       <AppText
         variant="secondary"
@@ -41,17 +39,16 @@ export function StepperRow(props: StepperRowProps): ReactElement {
       </AppText>
       <ActionButton
         label={t('projection.next')}
-        accessibilityLabel={props.nextLabel}
+        accessibilityLabel={t('presentations.nextSlide')}
         trailingIcon="chevron-right"
         isLabelHidden={isLabelHidden}
         onPress={props.onNext}
-        style={styles.button}
+        style={commonStyles.rowButton}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
   position: { width: 92, textAlign: 'center' },
 });
