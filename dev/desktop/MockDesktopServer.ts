@@ -156,9 +156,11 @@ export class MockDesktopServer {
     return this.requests.filter((request) => matchesFilter(request, filter));
   }
 
-  /** The requests that can change something: all but GET and HEAD. */
+  /** The requests that can change something: all but GET, HEAD and the socket's heartbeat. */
   getCommands(filter: RequestFilter = {}): DesktopRequest[] {
-    return this.getRequests(filter).filter(({ method }) => method !== 'GET' && method !== 'HEAD');
+    return this.getRequests(filter).filter(
+      ({ method, path }) => method !== 'GET' && method !== 'HEAD' && path !== 'heartbeat',
+    );
   }
 
   clearRequests(): void {

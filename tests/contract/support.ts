@@ -69,7 +69,7 @@ class TestPhone {
   getApprovals = () =>
     this.events.filter((event) => event.type === 'approvalsChanged').at(-1)?.approvals ?? [];
 
-  getCommands = () => this.desktop.getCommands().filter(({ path }) => path !== 'heartbeat');
+  getCommands = () => this.desktop.getCommands();
 
   /** Polls, as the app does, until the live item matches. */
   waitForLiveItem = (expected: object | null) =>
