@@ -1,9 +1,7 @@
 // Hermes has no Intl.PluralRules, and Russian and Ukrainian have more than two plural forms.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import english from './locales/en.json';
-
-const resources = { en: { translation: english } };
+import { resources } from './resources';
 
 export const i18n = createInstance();
 
