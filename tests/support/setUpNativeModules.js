@@ -40,3 +40,22 @@ const { act } = require('@testing-library/react-native');
 require('@tanstack/react-query').notifyManager.setNotifyFunction((notify) => act(notify));
 
 require('react-native-reanimated').setUpTests();
+
+// The draggable list reads this export, whose getter logs a deprecation warning.
+Object.defineProperty(require('react-native'), 'InteractionManager', {
+  value: require('react-native/Libraries/Interaction/InteractionManager').default,
+});
+
+// A warning or error fails its test. A test that expects one replaces the method with a spy.
+const consoleErrors = [];
+for (const methodName of ['error', 'warn']) {
+  console[methodName] = (...values) => {
+    const message = require('node:util').format(...values);
+    consoleErrors.push(new Error(`Unexpected console.${methodName}: ${message}`));
+  };
+}
+
+afterEach(() => {
+  const [firstError] = consoleErrors.splice(0);
+  if (firstError) throw firstError;
+});
