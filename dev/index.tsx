@@ -5,6 +5,9 @@ import { Platform } from 'react-native';
 import { App } from '../App';
 import { nativeDeviceServices } from '../src/services/device/nativeDeviceServices';
 import { browserDeviceServices } from './device/browserDeviceServices';
+import { simulateFontScale } from './device/simulateFontScale';
+
+if (Platform.OS === 'web') simulateFontScale();
 
 const deviceServices = Platform.OS === 'web' ? browserDeviceServices : nativeDeviceServices;
 
