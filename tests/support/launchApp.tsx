@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure, render, screen } from '@testing-library/react-native';
+import { configure, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
 import { MockDesktopServer } from '../../dev/desktop/MockDesktopServer';
 import type { MockDesktopOptions, Protocol } from '../../dev/desktop/options';
@@ -10,6 +10,15 @@ import type { TimingSettings } from '../../src/types/connection';
 import { createMockDeviceServices } from './createMockDeviceServices';
 
 export const PROTOCOLS: Protocol[] = ['revision', 'companion'];
+
+/** Desktop options that leave out the default content, which takes time to load and render. */
+export const EMPTY_LIBRARY: MockDesktopOptions = {
+  songs: [],
+  translations: [],
+  folders: [],
+  decks: [],
+  schedule: [],
+};
 
 // Intervals are short. Timeouts stay long, because rendering blocks the thread that serves requests.
 const TEST_TIMING: TimingSettings = {
@@ -91,4 +100,19 @@ export async function launchConnectedApp(
   });
   await screen.findByText(/^Connected to/);
   return { desktop, device };
+}
+
+/** Resolves after two more polls, by when anything that the app had queued has been sent. */
+export async function waitForPolls(desktop: MockDesktopServer) {
+  const getPollCount = () => desktop.getRequests({ path: '/api/status' }).length;
+  const expectedCount = getPollCount() + 2;
+  await waitFor(() => expect(getPollCount()).toBeGreaterThanOrEqual(expectedCount));
+}
+
+/** The commands that the desktop received, without the WebSocket heartbeat. */
+export function getCommandPaths(desktop: MockDesktopServer) {
+  return desktop
+    .getCommands()
+    .map(({ path }) => path)
+    .filter((path) => path !== 'heartbeat');
 }

@@ -5,9 +5,11 @@ type Name = string | RegExp;
 /** Waits until the button is enabled. Matches the label only: `name` would match inner text too. */
 export function findButton(label: Name) {
   return waitFor(() => {
-    const labelled = screen.getAllByLabelText(label);
+    // A failed `getBy` query or matcher prints the element tree, which is slow on every retry.
+    const labelled = screen.queryAllByLabelText(label);
     const buttons = labelled.filter((element) => element.props.role === 'button');
-    expect(buttons).toHaveLength(1);
+    if (buttons.length !== 1)
+      throw new Error(`Found ${buttons.length} buttons with label=${label}`);
     expect(buttons[0]).toBeEnabled();
     return buttons[0];
   });
@@ -32,9 +34,13 @@ export async function typeSearch(text: string) {
 /** The labels of the matching buttons, in screen order. */
 export function getButtonLabels(pattern: RegExp): string[] {
   return screen
-    .queryAllByRole('button')
-    .map((button) => button.props.accessibilityLabel)
-    .filter((label) => pattern.test(label));
+    .queryAllByLabelText(pattern, { normalizer: (label) => label })
+    .filter(({ props }) => props.role === 'button')
+    .map((button) => button.props.accessibilityLabel);
+}
+
+export async function waitForButtonLabels(pattern: RegExp, expectedLabels: string[]) {
+  await waitFor(() => expect(getButtonLabels(pattern)).toEqual(expectedLabels));
 }
 
 /** From Home, opens the song whose row label matches `rowLabel`. */
