@@ -6,8 +6,12 @@ import { App } from '../App';
 import { nativeDeviceServices } from '../src/services/device/nativeDeviceServices';
 import { browserDeviceServices } from './device/browserDeviceServices';
 import { simulateFontScale } from './device/simulateFontScale';
+import { simulateNativeMeasureLayout } from './device/simulateNativeMeasureLayout';
 
-if (Platform.OS === 'web') simulateFontScale();
+if (Platform.OS === 'web') {
+  simulateFontScale();
+  simulateNativeMeasureLayout();
+}
 
 const deviceServices = Platform.OS === 'web' ? browserDeviceServices : nativeDeviceServices;
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsWindowNarrow } from '../hooks/useWindowSize';
 import { colors, type ColorName } from '../theme/colors';
 import { radii, spacing } from '../theme/layout';
 import { maxFontScale } from '../theme/typography';
@@ -34,6 +35,8 @@ const FOREGROUNDS: Record<ButtonVariant, ColorName> = {
 export function ActionButton(props: ActionButtonProps): ReactElement {
   const { label, onPress, variant = 'secondary', icon, trailingIcon, isBusy } = props;
   const color = onPress ? FOREGROUNDS[variant] : 'disabledForeground';
+  // In a narrow window, a label needs the width that its icon would take.
+  const showsIcon = !useIsWindowNarrow() || props.isLabelHidden;
   const isDimmed = !onPress && variant !== 'plain';
   return (
     <TapTarget
@@ -48,7 +51,9 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} style={styles.spinner} />}
-      {icon && !isBusy && <Icon name={icon} size={props.isLabelHidden ? 24 : 20} color={color} />}
+      {icon && showsIcon && !isBusy && (
+        <Icon name={icon} size={props.isLabelHidden ? 24 : 20} color={color} />
+      )}
       {!props.isLabelHidden && (
         <AppText
           variant="label"

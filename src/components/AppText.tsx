@@ -17,11 +17,13 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   heading: 'secondaryForeground',
 };
 
+const TITLE_VARIANTS: TextVariant[] = ['title', 'subtitle', 'bodyStrong', 'label', 'heading'];
+
 export function AppText({ variant, color, style, ...textProps }: AppTextProps): ReactElement {
   const colorName = color ?? DEFAULT_COLORS[variant] ?? 'primaryForeground';
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScale.content}
+      maxFontSizeMultiplier={maxFontScale[TITLE_VARIANTS.includes(variant) ? 'title' : 'content']}
       {...textProps}
       style={[typography[variant], { color: colors[colorName] }, style]}
     />

@@ -11,6 +11,7 @@ import { TapTarget } from './TapTarget';
 
 interface ImageTileProps {
   thumbUrl: string | undefined;
+  imageId?: string;
   label: string;
   state: ItemState;
   isSelected?: boolean;

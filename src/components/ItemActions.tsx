@@ -74,13 +74,17 @@ export function ItemActions({ item, onAction }: ItemActionsProps): ReactElement 
           icon="play"
           isBusy={isProjecting}
           onPress={projectItem && handleProject}
-          style={commonStyles.rowButton}
+          style={styles.project}
         />
-        <AddToScheduleButton item={item} onAction={onAction} style={commonStyles.rowButton} />
+        <AddToScheduleButton item={item} onAction={onAction} style={styles.add} />
       </View>
       <AddRestrictionNote />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+  project: { flex: 4, paddingHorizontal: spacing.xs },
+  add: { flex: 5, paddingHorizontal: spacing.xs },
+});

@@ -21,6 +21,8 @@ const TONE_COLORS: Record<BannerTone, Record<'icon' | 'background' | 'outline', 
   neutral: { icon: 'secondaryForeground', background: 'panelBackground', outline: 'panelOutline' },
 };
 
+const MAX_SHORT_DETAIL_LENGTH = 36;
+
 interface MessageBannerProps {
   tone: BannerTone;
   icon: IconName;
@@ -64,6 +66,11 @@ function BannerMessage({ tone, icon, title, detail, link }: MessageBannerProps):
 export function MessageBanner(props: MessageBannerProps): ReactElement {
   const { tone, title, detail, link, children } = props;
   const { background, outline } = TONE_COLORS[tone];
+  // A long detail keeps the whole width, which moves the buttons under it.
+  const messageStyle = [
+    styles.message,
+    (detail?.length ?? 0) > MAX_SHORT_DETAIL_LENGTH && styles.longMessage,
+  ];
   const toneStyle = { backgroundColor: colors[background], borderColor: colors[outline] };
   return (
     <Surface elevation={0} mode="flat" style={[styles.banner, toneStyle]}>
@@ -73,12 +80,12 @@ export function MessageBanner(props: MessageBannerProps): ReactElement {
             accessibilityLabel={link.label}
             accessibilityHint={`${title}. ${detail ?? ''}`}
             onPress={link.onPress}
-            style={styles.message}
+            style={messageStyle}
           >
             <BannerMessage {...props} />
           </TapTarget>
         ) : (
-          <View accessible style={styles.message}>
+          <View accessible style={messageStyle}>
             <BannerMessage {...props} />
           </View>
         )}
@@ -107,5 +114,6 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radii.badge,
   },
+  longMessage: { flexBasis: 200 },
   link: { textDecorationLine: 'underline' },
 });

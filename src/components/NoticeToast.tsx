@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { i18n } from '../i18n';
 import type { DeviceServices } from '../services/device/DeviceServices';
@@ -37,15 +38,13 @@ function ToastContent({ type, text1, isVisible }: ToastConfigParams<unknown>): R
 
 const TOAST_CONFIG: ToastConfig = { success: ToastContent, error: ToastContent };
 
-/** Taps pass through, so a toast never takes one that was meant for the control under it. */
+/** Covers the header, which holds no command. Taps pass through to the control under it. */
 export function NoticeToast(): ReactElement {
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <Toast
         config={TOAST_CONFIG}
-        position="bottom"
-        bottomOffset={spacing.sm}
-        avoidKeyboard={false}
+        topOffset={useSafeAreaInsets().top + spacing.xs}
         swipeable={false}
       />
     </View>

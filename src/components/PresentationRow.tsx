@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useItemState } from '../hooks/useLiveItem';
 import { useRouteNavigation } from '../hooks/useRouteNavigation';
+import { useIsWindowNarrow } from '../hooks/useWindowSize';
 import type { Presentation } from '../types/media';
 import { ListRow } from './ListRow';
 import { RemoteImage } from './RemoteImage';
@@ -11,6 +12,9 @@ export function PresentationRow({ presentation }: { presentation: Presentation }
   const { t } = useTranslation();
   const { id, title, slides, slideCount, isPreparing } = presentation;
   const navigation = useRouteNavigation();
+  const thumbnailSize = useIsWindowNarrow()
+    ? { width: 80, height: 45 }
+    : { width: 112, height: 63 };
 
   function openPresentation(): void {
     Keyboard.dismiss();
@@ -21,7 +25,7 @@ export function PresentationRow({ presentation }: { presentation: Presentation }
   return (
     <View style={styles.row}>
       <ListRow
-        leading={<View style={styles.thumbnailSpace} />}
+        leading={<View style={[styles.thumbnailSpace, thumbnailSize]} />}
         title={title}
         detail={
           isPreparing
@@ -31,15 +35,17 @@ export function PresentationRow({ presentation }: { presentation: Presentation }
         state={useItemState((item) => item.kind === 'presentation' && item.refId === id)}
         onPress={openPresentation}
       />
-      <RemoteImage thumbUrl={slides[0]?.thumbUrl} contentFit="cover" style={styles.thumbnail} />
+      <RemoteImage
+        thumbUrl={slides[0]?.thumbUrl}
+        contentFit="cover"
+        style={[styles.thumbnail, thumbnailSize]}
+      />
     </View>
   );
 }
 
-const THUMBNAIL_SIZE = { width: 112, height: 63 };
-
 const styles = StyleSheet.create({
   row: { justifyContent: 'center' },
-  thumbnailSpace: { ...THUMBNAIL_SIZE, marginVertical: 4 },
-  thumbnail: { ...THUMBNAIL_SIZE, position: 'absolute' },
+  thumbnailSpace: { marginVertical: 4 },
+  thumbnail: { position: 'absolute' },
 });

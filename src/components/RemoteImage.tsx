@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Image, type ImageContentFit } from 'expo-image';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,8 @@ import { IconButton } from './IconButton';
 
 interface RemoteImageProps {
   thumbUrl: string | undefined;
+  /** Identifies the image when its URL can change. Default: `thumbUrl`. */
+  imageId?: string;
   contentFit: ImageContentFit;
   /** Loads before the thumbnails that are waiting. */
   hasPriority?: boolean;
@@ -24,20 +27,30 @@ type LoadPhase = 'queued' | 'loading' | 'loaded' | 'failed';
 
 function ImageLoader(props: RemoteImageProps): ReactElement {
   const { t } = useTranslation();
-  const { thumbUrl, contentFit, hasPriority = false, style, children } = props;
+  const { contentFit, hasPriority = false, style, children } = props;
   const { imageLoadLimiter } = useDesktopSession();
   const isOnline = useIsOnline();
   const client = useConnectionStore((store) => store.client);
+  const [phase, setPhase] = useState<LoadPhase>('queued');
+  // A loaded image keeps its URL, so that a new URL for the same file downloads nothing.
+  const [thumbUrl, setThumbUrl] = useState(props.thumbUrl);
+  if (thumbUrl !== props.thumbUrl && phase !== 'loaded') setThumbUrl(props.thumbUrl);
   const source = useMemo(
     () => (thumbUrl === undefined ? undefined : client?.getImageRequest(thumbUrl)),
     [client, thumbUrl],
   );
-  const [phase, setPhase] = useState<LoadPhase>('queued');
-  const needsLoad = !!source && isOnline && (phase === 'queued' || phase === 'loading');
+  // A covered screen may never finish a load, and would keep the visible one waiting.
+  const isFocused = useIsFocused();
+  const needsLoad =
+    !!source && isOnline && isFocused && (phase === 'queued' || phase === 'loading');
 
   useEffect(() => {
     if (!needsLoad) return;
-    return imageLoadLimiter.enqueueTask(() => setPhase('loading'), { hasPriority });
+    const endTask = imageLoadLimiter.enqueueTask(() => setPhase('loading'), { hasPriority });
+    return () => {
+      endTask();
+      setPhase((current) => (current === 'loading' ? 'queued' : current));
+    };
   }, [imageLoadLimiter, needsLoad, hasPriority]);
 
   const hasFailed = phase === 'failed' || source === null;
@@ -55,6 +68,7 @@ function ImageLoader(props: RemoteImageProps): ReactElement {
           <Image
             source={source}
             cachePolicy="memory"
+            loading="eager"
             contentFit={contentFit}
             // The desktop serves originals; without this, iOS decodes them at full size first.
             enforceEarlyResizing
@@ -82,7 +96,7 @@ function ImageLoader(props: RemoteImageProps): ReactElement {
 /** An image from the desktop, with a placeholder and a failed state. */
 export function RemoteImage(props: RemoteImageProps): ReactElement {
   // The key resets a recycled list cell, so that it never shows the previous image.
-  return <ImageLoader key={props.thumbUrl} {...props} />;
+  return <ImageLoader key={props.imageId ?? props.thumbUrl} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -29,7 +29,7 @@ export function HeaderTitle({
   };
   return (
     <View style={commonStyles.fill}>
-      <AppText variant="title" role="heading" {...textProps}>
+      <AppText variant="title" role="heading" {...textProps} numberOfLines={2}>
         {title}
       </AppText>
       {!!subtitle && (
@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     minHeight: 64,
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   text: { textAlign: 'left', marginLeft: spacing.xs },
 });

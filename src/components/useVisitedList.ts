@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLibraryList, useRefetchOnVisit } from '../hooks/useLibraryList';
 import type { LoadState } from '../hooks/useLoadState';
@@ -13,7 +13,10 @@ export function useVisitedList<Name extends LibraryListName>(
   const { t } = useTranslation();
   const list = useLibraryList(listName);
   useRefetchOnVisit(listName);
-  const failure = list.data && list.problem !== 'offline' ? list.problem : null;
+  // An error from before this visit says nothing about the load that the visit starts.
+  const [hasLoadStarted, setHasLoadStarted] = useState(false);
+  if (list.problem === null && !hasLoadStarted) setHasLoadStarted(true);
+  const failure = hasLoadStarted && list.data && list.problem !== 'offline' ? list.problem : null;
   useEffect(() => {
     if (failure) showToast('error', t(`failure.${failure}`));
   }, [failure, t]);

@@ -27,12 +27,22 @@ export function useLibraryList<Name extends LibraryListName>(
   };
 }
 
-/** Fetches the list again when its screen opens online, unless a load is already running. */
+const openVisitCounts = new Map<LibraryListName, number>();
+
+/**
+ * Fetches the list again when its screen opens online. A running load may have stalled, so it is
+ * replaced, unless the screen beneath shows the same list: opening a song starts no second download.
+ */
 export function useRefetchOnVisit(listName: LibraryListName | null): void {
   const { queryClient } = useDesktopSession().library;
   useEffect(() => {
     if (!listName) return;
-    const queryKey = getListKey(listName);
-    void queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false });
+    const getVisitCount = (): number => openVisitCounts.get(listName) ?? 0;
+    void queryClient.invalidateQueries(
+      { queryKey: getListKey(listName), exact: true },
+      { cancelRefetch: getVisitCount() === 0 },
+    );
+    openVisitCounts.set(listName, getVisitCount() + 1);
+    return () => void openVisitCounts.set(listName, getVisitCount() - 1);
   }, [queryClient, listName]);
 }

@@ -24,13 +24,8 @@ export function useStep(direction: StepDirection): (() => void) | undefined {
   const adjacentItem = useAdjacentItem(useStepOrigin(), direction);
   const projectItem = useProjectionStore((store) => store.projectItem);
   const stepSlide = useProjectionStore((store) => store.stepSlide);
-  const isSelectPending = useProjectionStore(
-    ({ pendingCommand }) =>
-      pendingCommand?.type === 'projectItem' && pendingCommand.item.refId === adjacentItem?.refId,
-  );
   if (!adjacentItem || !canControlScreen) return undefined;
   // The desktop knows which slides are hidden, so it chooses the next one.
-  if (adjacentItem.kind === 'presentation' && !isSelectPending)
-    return () => void stepSlide(direction);
+  if (adjacentItem.kind === 'presentation') return () => void stepSlide(direction);
   return () => void projectItem(adjacentItem);
 }

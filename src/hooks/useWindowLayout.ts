@@ -20,8 +20,3 @@ export function useColumnCount(minCellWidth: number): number {
   const gridWidth = useContentWidth() - 2 * spacing.md;
   return Math.max(1, Math.floor(gridWidth / (minCellWidth + spacing.sm)));
 }
-
-/** The widest 16:9 image that leaves room for the controls under it in a low window. */
-export function useLargeImageMaxWidth(): number {
-  return Math.max(320, useWindowDimensions().height * 0.7);
-}

@@ -9,6 +9,8 @@ export const sizes = {
   touchTarget: 48,
   row: 64,
   readableWidth: 720,
+  tallWindowHeight: 760,
+  narrowWindowWidth: 360,
   drawerWidth: 344,
   /** From this window width, the schedule stays open beside the content. */
   permanentDrawerWindowWidth: 900,

@@ -38,5 +38,8 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** Content doubles in size. Fixed bars grow less, or they would leave no room for the content. */
-export const maxFontScale = { content: 2, bar: 1.3 } as const;
+/**
+ * Content doubles in size. Titles grow less, or they would break inside words, and so do fixed bars,
+ * or they would leave no room for the content.
+ */
+export const maxFontScale = { content: 2, title: 1.5, bar: 1.3 } as const;

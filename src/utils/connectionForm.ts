@@ -49,5 +49,5 @@ export function validateFields(fields: ConnectionFields): {
 
 /** Only the desktop's own link counts: any web address or single word would parse as a host. */
 export function parseScannedCode(text: string): ConnectionAddress | null {
-  return /^\s*churchpresenter:/i.test(text) ? parseConnectionAddress(text) : null;
+  return /^\s*churchpresenter:\/\/connect/i.test(text) ? parseConnectionAddress(text) : null;
 }

@@ -42,7 +42,8 @@ export class SceneDriver {
 
   /** Finds the button whose label is `label`, or begins with it and a comma. */
   getButton(label: string) {
-    return this.page.getByRole('button', { name: createPrefixPattern(label) }).first();
+    // The last match, because a screen follows the schedule that a wide window keeps open.
+    return this.page.getByRole('button', { name: createPrefixPattern(label) }).last();
   }
 
   async tap(...labels: string[]) {

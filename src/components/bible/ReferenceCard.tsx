@@ -12,10 +12,16 @@ import { isSameItem } from '../../utils/projectedItem';
 import { isVerseInRange } from '../../utils/verseSelection';
 import { AppText, PassageText } from '../AppText';
 import { Icon } from '../Icon';
+import { IconTile } from '../IconTile';
 import { ItemActions } from '../ItemActions';
 import { KindIcon } from '../KindIcon';
-import { describeItem, StateBadge, stateSurfaces } from '../StateBadge';
+import { describeItem, stateSurfaces } from '../StateBadge';
 import { TapTarget } from '../TapTarget';
+
+const LIVE_TILE_COLORS = {
+  foreground: 'projectionIndicator',
+  background: 'projectionBadgeBackground',
+} as const;
 
 interface ReferenceCardProps {
   bookName: string;
@@ -48,10 +54,16 @@ export function ReferenceCard(props: ReferenceCardProps): ReactElement {
   const { t } = useTranslation();
   const { bookName, range, onOpen } = props;
   const verses = useVerses(range);
-  const itemRef = createBibleRef(bookName, range);
-  const state = useItemState((item) => isSameItem(item, itemRef));
-  const problem = describeRangeProblem(t, props, verses);
   const rangeVerses = verses.data?.filter(({ verse }) => isVerseInRange(verse, range)) ?? [];
+  const problem = describeRangeProblem(t, props, verses);
+  // A translation may skip the verse that the typed range starts or ends on.
+  const existingRange = {
+    ...range,
+    fromVerse: rangeVerses[0]?.verse ?? range.fromVerse,
+    toVerse: rangeVerses.at(-1)?.verse ?? range.toVerse,
+  };
+  const itemRef = createBibleRef(bookName, problem ? range : existingRange);
+  const state = useItemState((item) => isSameItem(item, itemRef));
 
   // The buttons stand above the text, so the keyboard does not cover them and loading does not move them.
   return (
@@ -61,11 +73,14 @@ export function ReferenceCard(props: ReferenceCardProps): ReactElement {
         onPress={onOpen}
         style={styles.titleRow}
       >
-        <KindIcon kind="bible" />
+        {state === 'live' ? (
+          <IconTile icon="access-point" tileColors={LIVE_TILE_COLORS} />
+        ) : (
+          <KindIcon kind="bible" />
+        )}
         <AppText variant="subtitle" style={commonStyles.fill}>
           {itemRef.title}
         </AppText>
-        <StateBadge state={state} />
         <Icon name="chevron-right" />
       </TapTarget>
       <ItemActions item={problem ? null : itemRef} />

@@ -41,12 +41,14 @@ function LiveLine({ liveItem }: { liveItem: LiveItem }): ReactElement {
     >
       <StateBadge state="live" />
       <View style={styles.texts}>
-        <AppText variant="label" {...LINE_TEXT_PROPS} style={styles.title}>
+        <AppText variant="label" {...LINE_TEXT_PROPS} style={styles.text}>
           {title}
         </AppText>
-        <AppText variant="secondary" {...LINE_TEXT_PROPS} style={styles.detail}>
-          {detail}
-        </AppText>
+        {detail !== '' && (
+          <AppText variant="secondary" {...LINE_TEXT_PROPS} style={styles.text}>
+            {detail}
+          </AppText>
+        )}
       </View>
       {itemRef && <Icon name="chevron-up" size={20} />}
     </TapTarget>
@@ -94,9 +96,15 @@ export function LiveItemLine(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: sizes.touchTarget, borderRadius: radii.badge },
-  texts: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  line: { height: sizes.touchTarget, borderRadius: radii.badge },
+  // The position moves under a long title, inside the line's fixed height.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   restore: { paddingHorizontal: spacing.xs },
-  title: { flexShrink: 1 },
-  detail: { maxWidth: '55%', flexShrink: 0 },
+  text: { maxWidth: '100%' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useProjectionStore } from '../../hooks/stores';
 import { useIsAvailable } from '../../hooks/useConnection';
 import { useStep } from '../../hooks/useStep';
+import { useIsWindowNarrow } from '../../hooks/useWindowSize';
 import { commonStyles, spacing } from '../../theme/layout';
 import { ActionButton } from '../ActionButton';
 
@@ -32,7 +33,7 @@ export function ProjectionControls(): ReactElement {
       <ActionButton
         label={t('projection.next')}
         variant="primary"
-        trailingIcon="chevron-right"
+        trailingIcon={useIsWindowNarrow() ? undefined : 'chevron-right'}
         onPress={useStep(1)}
         style={styles.next}
       />

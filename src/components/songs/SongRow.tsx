@@ -76,7 +76,8 @@ export const SongRow = memo(function SongRow(props: SongRowProps): ReactElement 
       )}
       leading={<SongNumber number={song.number} />}
       title={song.title}
-      detail={lyricsMatch?.line ?? songbookName}
+      detail={songbookName}
+      excerpt={lyricsMatch?.line}
       state={state}
       action={hasProjectButton && <ProjectSongButton {...props} />}
       onPress={openSong}

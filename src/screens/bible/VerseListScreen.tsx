@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { LoadPlaceholder } from '../../components/LoadPlaceholder';
 import { MissingItemScreen } from '../../components/MissingItemScreen';
 import { ScreenFrame } from '../../components/ScreenFrame';
@@ -10,8 +8,12 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useBibleBook, useVerses } from '../../hooks/useBible';
 import { useLibraryList } from '../../hooks/useLibraryList';
 import type { ScreenProps } from '../../hooks/useRouteNavigation';
-import type { StepDirection } from '../../types/projection';
+import { useContentWidth } from '../../hooks/useWindowLayout';
+import { ChapterButtons } from './ChapterButtons';
 import { VerseList } from './VerseList';
+
+// In a narrower header, the chapter buttons would leave no room for a long book name.
+const WIDE_HEADER_MIN_WIDTH = 600;
 
 export function VerseListScreen({
   navigation,
@@ -21,14 +23,9 @@ export function VerseListScreen({
   const translations = useLibraryList('translations');
   const { translation, book } = useBibleBook(params);
   const verses = useVerses(book ? params : null);
+  const isWide = useContentWidth() >= WIDE_HEADER_MIN_WIDTH;
   if (!book) return <MissingItemScreen title={t('bible.title')} loadState={translations} />;
-  const { name: bookName, chapterCount } = book;
-
-  function getChapterHandler(direction: StepDirection): (() => void) | undefined {
-    const chapter = params.chapter + direction;
-    const hasChapter = chapter >= 1 && chapter <= chapterCount;
-    return hasChapter ? () => navigation.setParams({ chapter, verse: undefined }) : undefined;
-  }
+  const bookName = book.name;
 
   function renderContent(): ReactElement {
     if (verses.data?.length === 0 || verses.problem === 'notFound') {
@@ -39,23 +36,22 @@ export function VerseListScreen({
     return <VerseList key={chapterKey} params={params} bookName={bookName} verses={verses.data} />;
   }
 
+  const chapterButtons = (
+    <ChapterButtons
+      chapter={params.chapter}
+      chapterCount={book.chapterCount}
+      onSelect={(chapter) => navigation.setParams({ chapter, verse: undefined })}
+    />
+  );
   const header = (
     <ScreenHeader title={`${bookName} ${params.chapter}`} subtitle={translation?.name}>
-      <View style={styles.chapterButtons}>
-        <IconButton
-          icon="chevron-left"
-          label={t('bible.previousChapter')}
-          onPress={getChapterHandler(-1)}
-        />
-        <IconButton
-          icon="chevron-right"
-          label={t('bible.nextChapter')}
-          onPress={getChapterHandler(1)}
-        />
-      </View>
+      {isWide && chapterButtons}
     </ScreenHeader>
   );
-  return <ScreenFrame header={header}>{renderContent()}</ScreenFrame>;
+  return (
+    <ScreenFrame header={header}>
+      {!isWide && chapterButtons}
+      {renderContent()}
+    </ScreenFrame>
+  );
 }
-
-const styles = StyleSheet.create({ chapterButtons: { flexDirection: 'row' } });

@@ -6,8 +6,9 @@ import { useStatusStore } from '../../hooks/stores';
 import { useIsOffline, useIsOnline } from '../../hooks/useConnection';
 import { colors } from '../../theme/colors';
 import { commonStyles } from '../../theme/layout';
+import { maxFontScale, type TextVariant } from '../../theme/typography';
 
-export function ConnectionIndicator(): ReactElement {
+export function ConnectionIndicator({ variant }: { variant: TextVariant }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isOffline = useIsOffline();
@@ -16,7 +17,12 @@ export function ConnectionIndicator(): ReactElement {
   return (
     <View style={commonStyles.row}>
       <View testID="connection-indicator" style={[styles.dot, isOnline && styles.onlineDot]} />
-      <AppText variant="description" numberOfLines={1} style={commonStyles.fill}>
+      <AppText
+        variant={variant}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale.bar}
+        style={commonStyles.fill}
+      >
         {isOnline ? t('connection.connectedTo', { name }) : idleText}
       </AppText>
     </View>

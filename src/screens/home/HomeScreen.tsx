@@ -3,18 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { MessageBanner } from '../../components/MessageBanner';
 import { ScreenFrame } from '../../components/ScreenFrame';
-import { HeaderBar, ScheduleButton } from '../../components/ScreenHeader';
 import { TapTarget } from '../../components/TapTarget';
 import { useConnectionStore } from '../../hooks/stores';
 import { useIsForbidden } from '../../hooks/useConnection';
 import { useLocalNetworkHelp } from '../../hooks/useLocalNetworkHelp';
 import type { ScreenProps } from '../../hooks/useRouteNavigation';
 import { colors } from '../../theme/colors';
-import { commonStyles, radii, spacing } from '../../theme/layout';
-import { ConnectionIndicator } from './ConnectionIndicator';
+import { commonStyles, radii } from '../../theme/layout';
+import { HomeHeader } from './HomeHeader';
 import { LibraryTiles } from './LibraryTiles';
 import { NextScheduleItem } from './NextScheduleItem';
 
@@ -40,26 +38,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
     null,
   );
 
-  const header = (
-    <HeaderBar>
-      <ScheduleButton icon="menu" />
-      <View style={commonStyles.fill} />
-      <IconButton
-        icon="cog-outline"
-        label={t('settings.title')}
-        onPress={() => navigation.navigate('Settings')}
-      />
-    </HeaderBar>
-  );
   return (
-    <ScreenFrame header={header}>
+    <ScreenFrame header={<HomeHeader />}>
       <ScrollView contentContainerStyle={commonStyles.scrollContent}>
-        <View style={styles.heading}>
-          <AppText variant="display" role="heading">
-            {t('common.appName')}
-          </AppText>
-          <ConnectionIndicator />
-        </View>
         <RestrictionBanner />
         <TapTarget
           accessibilityLabel={t('search.title')}
@@ -86,7 +67,6 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xs, marginBottom: spacing.xs },
   searchButton: {
     flexDirection: 'row',
     alignItems: 'center',

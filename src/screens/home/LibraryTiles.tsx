@@ -8,13 +8,12 @@ import { useSelectedTranslation } from '../../hooks/useBible';
 import { useLibraryList } from '../../hooks/useLibraryList';
 import { useRouteNavigation } from '../../hooks/useRouteNavigation';
 import { useColumnCount } from '../../hooks/useWindowLayout';
+import { useIsWindowTall } from '../../hooks/useWindowSize';
 import { commonStyles, spacing } from '../../theme/layout';
 import type { ItemKind } from '../../types/projection';
 import { getPictureFolders } from '../../utils/pictureFolders';
 
 const MIN_TILE_WIDTH = 140;
-// From this window height, the tall tiles and Up next fit without scrolling.
-const TALL_TILE_MIN_WINDOW_HEIGHT = 800;
 
 interface LibraryTileProps {
   kind: ItemKind;
@@ -25,9 +24,9 @@ interface LibraryTileProps {
 
 function LibraryTile({ kind, title, summary, routeName }: LibraryTileProps): ReactElement {
   const navigation = useRouteNavigation();
-  const { height, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const fittingCount = useColumnCount(MIN_TILE_WIDTH * fontScale);
-  const isTall = height >= TALL_TILE_MIN_WINDOW_HEIGHT;
+  const isTall = useIsWindowTall();
   // Three columns would leave one tile alone in the second row.
   const flexBasis = fittingCount >= 5 ? '20%' : fittingCount >= 2 ? '40%' : '100%';
   return (
@@ -37,13 +36,9 @@ function LibraryTile({ kind, title, summary, routeName }: LibraryTileProps): Rea
       onPress={() => navigation.navigate(routeName)}
       style={[commonStyles.panel, styles.tile, isTall && styles.tallTile, { flexBasis }]}
     >
-      <KindIcon kind={kind} size={isTall ? 44 : 36} />
+      <KindIcon kind={kind} size={isTall ? 44 : 34} />
       <View>
-        <AppText
-          variant={isTall ? 'subtitle' : 'bodyStrong'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <AppText variant={isTall ? 'subtitle' : 'label'} numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </AppText>
         {/* The space keeps the line's height, so the tile does not grow when its list loads. */}
@@ -58,6 +53,8 @@ function LibraryTile({ kind, title, summary, routeName }: LibraryTileProps): Rea
 export function LibraryTiles(): ReactElement {
   const { t } = useTranslation();
   const songs = useLibraryList('songs').data;
+  // Loaded with the songs, so that the saved list has its songbook names offline.
+  useLibraryList('songbooks');
   const pictures = useLibraryList('pictures').data;
   const presentations = useLibraryList('presentations').data;
   const translation = useSelectedTranslation();
@@ -95,6 +92,6 @@ export function LibraryTiles(): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  tile: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
+  tile: { flexGrow: 1, gap: 6, padding: 10 },
   tallTile: { gap: spacing.lg, padding: spacing.lg },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { GroupHeading } from '../../components/GroupHeading';
 import { KindIcon } from '../../components/KindIcon';
-import { RowText } from '../../components/ListRow';
+import { RowText } from '../../components/RowText';
 import { stateSurfaces } from '../../components/StateBadge';
 import { useScheduleStore } from '../../hooks/stores';
 import { useScheduleRow } from '../../hooks/useScheduleRow';

@@ -37,6 +37,7 @@ export function Filmstrip({
           <View style={[styles.cell, index === selectedIndex && styles.selectedCell]}>
             <ImageTile
               thumbUrl={item.thumbUrl}
+              imageId={item.id}
               label={item.fileName}
               state="idle"
               isSelected={index === selectedIndex}

@@ -25,6 +25,7 @@ function PictureCell({ picture }: { picture: Picture }): ReactElement {
     <View style={commonStyles.gridCell}>
       <ImageTile
         thumbUrl={picture.thumbUrl}
+        imageId={picture.id}
         label={picture.fileName}
         state={useItemState((item) => item.kind === 'picture' && item.refId === picture.id)}
         aspectRatio={1}

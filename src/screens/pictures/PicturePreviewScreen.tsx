@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { ItemActions } from '../../components/ItemActions';
@@ -12,7 +12,7 @@ import { describeItem, StateBadge, stateSurfaces } from '../../components/StateB
 import { useLibraryList } from '../../hooks/useLibraryList';
 import { useItemState } from '../../hooks/useLiveItem';
 import type { ScreenProps } from '../../hooks/useRouteNavigation';
-import { useLargeImageMaxWidth } from '../../hooks/useWindowLayout';
+import { useIsWindowTall, useLargeImageMaxWidth } from '../../hooks/useWindowSize';
 import { commonStyles, spacing } from '../../theme/layout';
 import type { Picture } from '../../types/media';
 import type { StepDirection } from '../../types/projection';
@@ -20,8 +20,6 @@ import { findPicture } from '../../utils/pictureFolders';
 import { createPictureRef } from '../../utils/projectedItem';
 import { Filmstrip } from './Filmstrip';
 import { SwipeArea } from './SwipeArea';
-
-const FILMSTRIP_MIN_WINDOW_HEIGHT = 700;
 
 export function PicturePreviewScreen({
   navigation,
@@ -31,7 +29,7 @@ export function PicturePreviewScreen({
   const { pictureId } = route.params;
   const pictures = useLibraryList('pictures');
   const state = useItemState((item) => item.kind === 'picture' && item.refId === pictureId);
-  const { height } = useWindowDimensions();
+  const hasFilmstrip = useIsWindowTall();
   const maxWidth = useLargeImageMaxWidth();
   const match = pictures.data && findPicture(pictures.data, pictureId);
   if (!match) return <MissingItemScreen title={t('pictures.title')} loadState={pictures} />;
@@ -53,6 +51,7 @@ export function PicturePreviewScreen({
         <SwipeArea onSwipe={(direction) => getPreviewHandler(direction)?.()}>
           <RemoteImage
             thumbUrl={picture.thumbUrl}
+            imageId={picture.id}
             contentFit="contain"
             hasPriority
             style={[commonStyles.panel, styles.image, { maxWidth }, stateSurfaces[state]]}
@@ -83,7 +82,7 @@ export function PicturePreviewScreen({
             />
           </View>
         </SwipeArea>
-        {height >= FILMSTRIP_MIN_WINDOW_HEIGHT && (
+        {hasFilmstrip && (
           <Filmstrip
             pictures={folder.pictures}
             selectedIndex={index}

@@ -6,7 +6,7 @@ import { AddRestrictionNote, AddToScheduleButton } from '../../components/ItemAc
 import { useStatusStore } from '../../hooks/stores';
 import { useLiveItemOfKind } from '../../hooks/useLiveItem';
 import { useStep } from '../../hooks/useStep';
-import { useLargeImageMaxWidth } from '../../hooks/useWindowLayout';
+import { useLargeImageMaxWidth } from '../../hooks/useWindowSize';
 import { commonStyles, spacing } from '../../theme/layout';
 import type { Presentation } from '../../types/media';
 import { createSlideRef, isSameItem } from '../../utils/projectedItem';

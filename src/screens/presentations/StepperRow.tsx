@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useContentWidth } from '../../hooks/useWindowLayout';
+import { useIsWindowNarrow } from '../../hooks/useWindowSize';
 import { commonStyles } from '../../theme/layout';
 import { maxFontScale } from '../../theme/typography';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-
-const LABELLED_MIN_WIDTH = 360;
 
 interface StepperRowProps {
   position: string;
@@ -18,7 +16,7 @@ interface StepperRowProps {
 /** Previous and Next buttons with the current position between them. */
 export function StepperRow(props: StepperRowProps): ReactElement {
   const { t } = useTranslation();
-  const isLabelHidden = useContentWidth() < LABELLED_MIN_WIDTH;
+  const isLabelHidden = useIsWindowNarrow();
   return (
     <View style={commonStyles.row}>
       <ActionButton

@@ -24,7 +24,7 @@ export function GlobalSearchScreen(): ReactElement {
         <SearchField
           value={query}
           onChangeText={setQuery}
-          placeholder={t('home.searchPlaceholder')}
+          placeholder={t('search.title')}
           autoFocus
         />
       </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { RowText } from '../../components/ListRow';
+import { RowText } from '../../components/RowText';
 import { TapTarget } from '../../components/TapTarget';
 import { commonStyles, radii, spacing } from '../../theme/layout';
 import { FieldError, FormField } from './FormField';

@@ -85,7 +85,7 @@ export function FindComputerScreen({ navigation }: ScreenProps<'FindComputer'>):
             <ProgressPanel
               title={t('find.searching')}
               fraction={fraction}
-              onCancel={cancelSearch}
+              onCancel={desktops.length > 0 ? cancelSearch : () => navigation.goBack()}
             />
           ) : (
             searchAgainButton

@@ -8,6 +8,7 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAppEnvironment } from '../../hooks/appContexts';
 import { useSettingsStore } from '../../hooks/stores';
+import { useIsOnline } from '../../hooks/useConnection';
 import { useOnAppActive } from '../../hooks/useOnAppActive';
 import type { ScreenProps } from '../../hooks/useRouteNavigation';
 import { colors } from '../../theme/colors';
@@ -31,12 +32,16 @@ export function LocalNetworkPermissionScreen({
   const formAddress = route.params.address;
   const address = useSettingsStore((store) => formAddress ?? store.settings);
   const [recheckedAddress, setRecheckedAddress] = useState<DesktopAddress | null>(null);
+  const isOnline = useIsOnline();
+  const [wasOnline] = useState(isOnline);
   const result = useConnectionTest(recheckedAddress);
   useOnAppActive(() => setRecheckedAddress(address && { ...address }));
 
   // Any answer, even a refusal, proves that the phone may use the network.
   const isSilent = result?.failure === 'unreachable' || result?.failure === 'timeout';
-  const hasAnswered = result !== null && (!isSilent || result.suggestedPort !== null);
+  const hasReconnected = !formAddress && isOnline && !wasOnline;
+  const hasAnswered =
+    hasReconnected || (result !== null && (!isSilent || result.suggestedPort !== null));
   useEffect(() => {
     if (!hasAnswered) return;
     if (formAddress) navigation.popTo('Settings', { address: { ...formAddress } });

@@ -6,7 +6,7 @@ import type { DesktopAddress } from '../../types/connection';
 
 /** Tests each new `address` object once. The result is null while it runs, and without an address. */
 export function useConnectionTest(address: DesktopAddress | null): ConnectionTestResult | null {
-  const timeoutMs = useAppEnvironment().timing.statusTimeoutMs;
+  const { timing } = useAppEnvironment();
   const deviceId = useSettingsStore((store) => store.deviceId);
   const [lastTest, setLastTest] = useState<{
     address: DesktopAddress;
@@ -16,13 +16,11 @@ export function useConnectionTest(address: DesktopAddress | null): ConnectionTes
   useEffect(() => {
     if (!address) return;
     const controller = new AbortController();
-    void testConnection(address, { deviceId, timeoutMs, signal: controller.signal }).then(
-      (result) => {
-        if (!controller.signal.aborted) setLastTest({ address, result });
-      },
-    );
+    void testConnection(address, { deviceId, timing, signal: controller.signal }).then((result) => {
+      if (!controller.signal.aborted) setLastTest({ address, result });
+    });
     return () => controller.abort();
-  }, [address, deviceId, timeoutMs]);
+  }, [address, deviceId, timing]);
 
   return lastTest?.address === address ? lastTest.result : null;
 }

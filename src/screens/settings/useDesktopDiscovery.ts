@@ -7,7 +7,6 @@ import { isScannableAddress } from '../../services/discovery/subnet';
 interface DiscoveryState {
   phase: 'searching' | 'finished' | 'noNetwork';
   fraction: number;
-  wasCancelled: boolean;
   desktops: DiscoveredDesktop[];
 }
 
@@ -19,7 +18,6 @@ interface DesktopDiscovery extends DiscoveryState {
 const INITIAL_STATE: DiscoveryState = {
   phase: 'searching',
   fraction: 0,
-  wasCancelled: false,
   desktops: [],
 };
 const PROGRESS_STEP_COUNT = 50;
@@ -38,7 +36,7 @@ export function useDesktopDiscovery(): DesktopDiscovery {
 
   // The first search on iOS raises the local network prompt, and every probe fails while it is open.
   useOnAppActive(() => {
-    if (state.desktops.length === 0 && !state.wasCancelled) restartSearch();
+    if (state.desktops.length === 0) restartSearch();
   });
 
   useEffect(() => {
@@ -77,7 +75,6 @@ export function useDesktopDiscovery(): DesktopDiscovery {
   return {
     ...state,
     restartSearch,
-    cancelSearch: () =>
-      setState((current) => ({ ...current, phase: 'finished', wasCancelled: true })),
+    cancelSearch: () => setState((current) => ({ ...current, phase: 'finished' })),
   };
 }

@@ -94,7 +94,7 @@ export function SongListScreen(): ReactElement {
           placeholder={t('songs.searchPlaceholder')}
         />
       </View>
-      <ChipBar chips={chips} />
+      {songbookIds.length > 0 && <ChipBar chips={chips} />}
       {renderResults()}
     </ScreenFrame>
   );

@@ -1,6 +1,7 @@
-import type { DesktopAddress } from '../../types/connection';
+import type { DesktopAddress, TimingSettings } from '../../types/connection';
 import type { FailureKind } from '../../types/failure';
 import type { DesktopIdentity } from '../../types/status';
+import { createDesktopClient } from '../desktop/createDesktopClient';
 import { getFailureKind } from '../desktop/DesktopError';
 import { identifyDesktop } from '../desktop/identifyDesktop';
 
@@ -13,18 +14,44 @@ export type ConnectionTestResult =
 
 interface TestOptions {
   deviceId: string;
-  timeoutMs: number;
+  timing: TimingSettings;
   signal: AbortSignal;
 }
 
-async function isChurchPresenterListening(host: string, options: TestOptions): Promise<boolean> {
+async function isChurchPresenterListening(
+  host: string,
+  { timing, signal }: TestOptions,
+): Promise<boolean> {
   // The user did not enter this port, so it gets neither the key nor the device id.
   const address = { host, port: CHURCH_PRESENTER_PORT, apiKey: null };
   try {
-    const { protocol } = await identifyDesktop(address, { ...options, deviceId: null });
+    const { protocol } = await identifyDesktop(address, {
+      deviceId: null,
+      timeoutMs: timing.statusTimeoutMs,
+      signal,
+    });
     return protocol === 'companion';
   } catch (error) {
     return getFailureKind(error) === 'invalidKey';
+  }
+}
+
+/** Connects as Save would, because a blocked phone is refused only when the push channel opens. */
+async function connectOnce(
+  address: DesktopAddress,
+  { deviceId, timing, signal }: TestOptions,
+): Promise<DesktopIdentity> {
+  const identity = await identifyDesktop(address, {
+    deviceId,
+    timeoutMs: timing.statusTimeoutMs,
+    signal,
+  });
+  const client = await createDesktopClient({ address, deviceId, timing, onEvent: () => undefined });
+  try {
+    await client.refreshStatus();
+    return identity;
+  } finally {
+    client.close();
   }
 }
 
@@ -35,7 +62,7 @@ export async function testConnection(
 ): Promise<ConnectionTestResult> {
   try {
     return {
-      identity: await identifyDesktop(address, options),
+      identity: await connectOnce(address, options),
       failure: null,
       suggestedPort: null,
     };
