@@ -170,13 +170,14 @@ export class Operator {
     const { library, decks } = this.state;
     const deck = library.getDeck(title);
     library.decks = library.decks.filter((other) => other !== deck);
-    if (decks.openDeck === deck) decks.close();
+    if (decks.openDeck === deck) decks.unload();
   }
 
   openDeck(deck: string): void {
     this.state.decks.open(this.state.library.getDeck(deck));
   }
 
+  /** No event announces this, and the Companion API still lists the deck. */
   closeDeck(): void {
     this.state.decks.close();
   }

@@ -85,7 +85,7 @@ export class CompanionSockets {
   }
 
   /** A wrong key or a blocked device still completes the upgrade. */
-  private accept(socket: WebSocket, upgrade: DesktopRequest): void {
+  accept(socket: WebSocket, upgrade: DesktopRequest): void {
     const { access } = this.context;
     socket.on('error', () => socket.terminate());
     const isAuthorized = access.acceptsKey(upgrade.query.apiKey ?? upgrade.headers['x-api-key']);

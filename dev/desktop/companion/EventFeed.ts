@@ -34,7 +34,7 @@ export class EventFeed {
       createFrame('songs_updated'),
       this.createEventFrame('bible_updated'),
       this.createEventFrame('schedule_updated'),
-      this.state.decks.openDeck && this.createEventFrame('presentation_updated'),
+      this.state.decks.lastLoadedDeck && this.createEventFrame('presentation_updated'),
       this.createEventFrame('pictures_updated'),
       createFrame('backgrounds_updated'),
       createFrame('secondary_bible_updated'),

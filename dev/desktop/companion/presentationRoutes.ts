@@ -28,15 +28,16 @@ function serializeDeck(deck: MockDeck): object {
 }
 
 export function serializeDeckCatalog({ decks }: DesktopState): object {
-  const presentations = decks.openDeck ? [serializeDeck(decks.openDeck)] : [];
+  const presentations = decks.lastLoadedDeck ? [serializeDeck(decks.lastLoadedDeck)] : [];
   return { presentations, total: presentations.length };
 }
 
 export function serializeSlideState({ decks, projector }: DesktopState): object {
+  const { deck, index, total } = decks.reportedSlide;
   return {
-    id: decks.openDeck ? hashPath(decks.openDeck.filePath) : '',
-    index: decks.selectedIndex,
-    total: decks.loadedSlideCount,
+    id: deck ? hashPath(deck.filePath) : '',
+    index,
+    total,
     isPlaying: false,
     isLive: projector.mode === 'PRESENTATION',
   };

@@ -59,5 +59,7 @@ export function addRow(state: DesktopState, row: RowContent, index?: number): vo
 }
 
 export function clearScreen(state: DesktopState): void {
-  state.tasks.schedule(state.delays.clearFadeMs, () => state.projector.clear());
+  state.projector.fadeOut((finishFade) =>
+    state.tasks.schedule(state.delays.clearFadeMs, finishFade),
+  );
 }

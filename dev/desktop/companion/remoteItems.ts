@@ -61,7 +61,8 @@ export function readItemByKeys(library: Library, item: RemoteItem): RowContent |
   if (mediaUrl != null) return createTitledRow('media', item.mediaTitle ?? mediaUrl, { mediaUrl });
   if (item.strongsNumber != null) {
     const text = `${item.title ?? ''} (${item.transliteration ?? ''}): ${item.definition ?? ''}`;
-    return createTitledRow('dictionary', item.title ?? '', { text });
+    const displayText = `${item.title ?? ''} (${item.strongsNumber})`;
+    return createTitledRow('dictionary', item.title ?? '', { displayText, text });
   }
   if (item.announcementText != null) return createTitledRow('announcement', item.announcementText);
   return url == null ? undefined : createTitledRow('website', item.websiteTitle ?? url, { url });

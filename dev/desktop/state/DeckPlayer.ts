@@ -2,12 +2,16 @@ import type { MockDeck } from '../../fixtures/types';
 import type { EmitEvent } from './events';
 import type { Projector } from './Projector';
 
+const NO_SLIDE = { deck: null as MockDeck | null, index: 0, total: 0 };
+
 /** The desktop's Presentations tab, and the decks that it has rendered since its launch. */
 export class DeckPlayer {
   openDeck: MockDeck | null = null;
   selectedIndex = 0;
-  /** Lower than the open deck's slide count while it loads. */
-  loadedSlideCount = 0;
+  /** What the Companion API lists. It outlasts `close`. */
+  lastLoadedDeck: MockDeck | null = null;
+  /** The last slide event, which the connect burst repeats. `total` is partial during a load. */
+  reportedSlide = NO_SLIDE;
   isLooping = false;
   readonly hiddenSlideIndexes = new Map<MockDeck, number[]>();
   readonly renderedDecks = new Set<MockDeck>();
@@ -36,7 +40,7 @@ export class DeckPlayer {
     if (this.heldDecks.has(deck)) return;
     const wasRendered = this.renderedDecks.delete(deck);
     this.heldDecks.set(deck, wasRendered ? [() => this.render(deck)] : []);
-    if (this.openDeck === deck) this.close();
+    if (this.openDeck === deck) this.unload();
   }
 
   finishRendering(deck: MockDeck): void {
@@ -55,10 +59,17 @@ export class DeckPlayer {
     });
   }
 
+  /** No event announces this. */
   close(): void {
     this.openDeck = null;
     this.selectedIndex = 0;
-    this.loadedSlideCount = 0;
+  }
+
+  /** Closes the deck, and stops reporting it. */
+  unload(): void {
+    this.close();
+    this.lastLoadedDeck = null;
+    this.reportedSlide = NO_SLIDE;
     this.emit('presentation_slide_changed');
   }
 
@@ -90,18 +101,21 @@ export class DeckPlayer {
   }
 
   reset(): void {
-    this.close();
+    this.unload();
     this.renderedDecks.clear();
     this.evictedDecks.clear();
     for (const deck of this.heldDecks.keys()) this.heldDecks.set(deck, []);
   }
 
+  /** A slide event follows a change of the index or the slide count, not a change of the deck. */
   private load(deck: MockDeck): void {
+    const slideCount = deck.slides.length;
+    const isSilent = this.selectedIndex === 0 && this.openDeck?.slides.length === slideCount;
     this.openDeck = deck;
+    this.lastLoadedDeck = deck;
     this.selectedIndex = 0;
-    for (const count of new Set([Math.min(1, deck.slides.length), deck.slides.length])) {
-      this.loadedSlideCount = count;
-      this.emit('presentation_slide_changed');
+    if (!isSilent) {
+      for (const total of new Set([Math.min(1, slideCount), slideCount])) this.reportSlide(total);
     }
     this.emit('presentation_updated');
   }
@@ -109,6 +123,11 @@ export class DeckPlayer {
   private moveSelection(index = this.selectedIndex): void {
     if (index === this.selectedIndex) return;
     this.selectedIndex = index;
+    this.reportSlide(this.openDeck?.slides.length ?? 0);
+  }
+
+  private reportSlide(total: number): void {
+    this.reportedSlide = { deck: this.openDeck, index: this.selectedIndex, total };
     this.emit('presentation_slide_changed');
   }
 

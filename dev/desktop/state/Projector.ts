@@ -12,6 +12,7 @@ export class Projector {
   staged: StagedContent = {};
   history: (Screen | null)[] = [];
   private screen: Screen | null = null;
+  private runningFade: object | null = null;
 
   constructor(private readonly emit: EmitEvent) {}
 
@@ -28,13 +29,16 @@ export class Projector {
     }
   }
 
+  /** Ends a fade-out without clearing. Slide content also replaces the overlay. */
   goLive(mode: keyof StagedContent): void {
+    this.runningFade = null;
     if (mode === 'ANNOUNCEMENTS') {
       this.hasAnnouncementOverlay = true;
       return this.publishChange(mode);
     }
     const wasDeckLive = this.mode === 'PRESENTATION';
     this.mode = mode;
+    this.hasAnnouncementOverlay = false;
     this.publishChange(mode);
     if (wasDeckLive !== (mode === 'PRESENTATION')) this.emit('presentation_live_changed');
   }
@@ -58,10 +62,21 @@ export class Projector {
     const content = this.staged.LYRICS;
     if (!content?.slides[index]) return;
     this.stageSong(content.song, index, content.slides);
-    this.goLive('LYRICS');
+    // While lyrics fade out they are still the mode, so the fade goes on and clears the section.
+    if (this.mode !== 'LYRICS') this.goLive('LYRICS');
+  }
+
+  /** Only lyrics and verses fade. A request during a fade starts no second one. */
+  fadeOut(runAfterFade: (finishFade: () => void) => void): void {
+    if (this.mode !== 'LYRICS' && this.mode !== 'BIBLE') return this.clear();
+    if (this.runningFade) return;
+    const fade = {};
+    this.runningFade = fade;
+    runAfterFade(() => this.runningFade === fade && this.clear());
   }
 
   clear(): void {
+    this.runningFade = null;
     if (this.mode === 'NONE' && !this.hasAnnouncementOverlay) return;
     const wasDeckLive = this.mode === 'PRESENTATION';
     this.mode = 'NONE';

@@ -113,14 +113,17 @@ export function createTitledRow(
     media: { mediaUrl: `D:\\Video\\${title}.mp4`, mediaTitle: title, mediaType: 'local' },
     announcement: { text: title, ...colors, fontSize: 48, isTimer: false, timerMode: 'duration' },
     website: { url: `https://church.example/${encodeURIComponent(title)}`, title },
-    dictionary: { text: `${title} (${title}): a dictionary definition` },
+    dictionary: {
+      displayText: `${title} (G26)`,
+      text: `${title} (${title}): a dictionary definition`,
+    },
     lower_third: { presetId: 'preset-1', presetLabel: title },
-    scene: {},
+    scene: { displayText: `Scene: ${title}` },
     cue: { text: '10:30' },
     ministry: { text: 'Led by the worship team' },
     unknown: {},
   };
-  const fields = { ...fieldsByType[type], ...overrides, displayText: title };
+  const fields = { displayText: title, ...fieldsByType[type], ...overrides };
   return { type, title, refId: null, fields };
 }
 

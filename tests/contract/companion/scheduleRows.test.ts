@@ -5,9 +5,9 @@ test.each([
   ['media', { unsupportedType: 'media', isProjectable: true }],
   ['announcement', { unsupportedType: 'announcement', isProjectable: true }],
   ['website', { unsupportedType: 'website', isProjectable: true }],
-  ['dictionary', { unsupportedType: 'dictionary', isProjectable: true }],
+  ['dictionary', { unsupportedType: 'dictionary', title: 'Row (G26)', isProjectable: true }],
   ['lower_third', { unsupportedType: 'lowerThird', isProjectable: false }],
-  ['scene', { unsupportedType: 'scene', isProjectable: false }],
+  ['scene', { unsupportedType: 'scene', title: 'Scene: Row', isProjectable: false }],
   ['cue', { unsupportedType: 'cue', isProjectable: false }],
   ['ministry', { unsupportedType: 'ministry', isProjectable: false }],
   ['unknown', { unsupportedType: 'other', isProjectable: false }],
@@ -29,6 +29,16 @@ test.each(['media', 'announcement', 'website', 'dictionary'] as const)(
     expect(items).toMatchObject([{ refId: getLiveItem().refId, title: getLiveItem().title }]);
   },
 );
+
+test("sends a dictionary row's word and number apart", async () => {
+  const { projectRow, getCommands } = await connect('companion', {
+    schedule: [{ type: 'dictionary', title: 'agape' }],
+  });
+  await projectRow(0);
+  expect(getCommands()).toMatchObject([
+    { body: { item: { title: 'agape', strongsNumber: 'G26' } } },
+  ]);
+});
 
 test('confirms an announcement that is shown over a song', async () => {
   const { desktop, projectRow } = await connect('companion', {
