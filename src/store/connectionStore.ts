@@ -32,6 +32,7 @@ export function createConnectionStore(
   let timer: ReturnType<typeof setTimeout> | undefined;
   let latestCheckId = 0;
   let isPaused = false;
+  let linkLostAt = -Infinity;
 
   return createStore<ConnectionStore>((set, get) => {
     function applyEvent(event: ConnectionEvent, cause: FailureKind | null = null): void {
@@ -109,6 +110,9 @@ export function createConnectionStore(
       reportLinkLost() {
         if (get().state !== 'online') return;
         applyEvent('linkLost');
+        // A socket that closes after each reopening is left to the poll, or this would loop.
+        if (Math.abs(Date.now() - linkLostAt) < timing.pollIntervalMs) return;
+        linkLostAt = Date.now();
         get().checkConnection();
       },
       reportRequestFailure(failure) {

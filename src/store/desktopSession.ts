@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { createDesktopClient } from '../services/desktop/createDesktopClient';
 import type { DesktopClient, DesktopEvent } from '../services/desktop/DesktopClient';
 import { DesktopError, getFailureKind } from '../services/desktop/DesktopError';
+import { SuspensionGuard } from '../services/desktop/SuspensionGuard';
 import type { ConnectionSettings, TimingSettings } from '../types/connection';
 import type { DesktopIdentity } from '../types/status';
 import { createTaskLimiter, type TaskLimiter } from '../utils/taskLimiter';
@@ -11,7 +12,7 @@ import { createLyricsStore, type LyricsStore } from './lyricsStore';
 import type { Notice } from './Notice';
 import { createProjectionStore, type ProjectionStore } from './projectionStore';
 import { createScheduleStore, type ScheduleStore } from './scheduleStore';
-import { refreshStaleSchedule, trackLiveScheduleItem } from './scheduleSync';
+import { createScheduleSync, trackLiveScheduleItem } from './scheduleSync';
 import type { SessionContext } from './SessionContext';
 import { createStatusStore, type StatusStore } from './statusStore';
 import { createTranslationStore, type TranslationStore } from './translationStore';
@@ -46,9 +47,11 @@ export interface DesktopSessionOptions {
 export function openDesktopSession(options: DesktopSessionOptions): DesktopSession {
   const { settings, timing } = options;
   const sessionController = new AbortController();
+  const offlineGuard = new SuspensionGuard();
   const context: SessionContext = {
     desktopId: settings ? `${settings.host}:${settings.port}` : '',
     getOnlineClient,
+    createOnlineAssertion: () => offlineGuard.createAssertion(),
     showNotice,
     reportCommandError,
   };
@@ -72,6 +75,7 @@ export function openDesktopSession(options: DesktopSessionOptions): DesktopSessi
       library.queryClient.clear();
     },
   };
+  const scheduleSync = createScheduleSync(session);
 
   function createClient(): Promise<DesktopClient> {
     if (!settings) throw new Error('createClient requires settings; received null');
@@ -104,7 +108,7 @@ export function openDesktopSession(options: DesktopSessionOptions): DesktopSessi
     switch (event.type) {
       case 'statusReceived':
         statusStore.getState().receiveStatus(event.status);
-        return refreshStaleSchedule(session);
+        return scheduleSync.refreshIfStale();
       case 'listChanged':
         return void library.reloadList(event.listName);
       case 'approvalsChanged':
@@ -117,17 +121,20 @@ export function openDesktopSession(options: DesktopSessionOptions): DesktopSessi
   function handleOnline(): void {
     const { status } = statusStore.getState();
     if (status) options.onConnected(status);
-    void scheduleStore.getState().refreshSchedule();
+    scheduleSync.refresh();
   }
 
   function handleOffline(): void {
+    offlineGuard.recordSuspension();
     projectionStore.getState().abandonPendingCommand();
     session.lyricsStore.getState().cancelDownload();
     // Queries are disabled now; being stale makes them refetch on reconnection.
     library.invalidateContent({ shouldRefetch: false });
   }
 
-  connectionStore.subscribe(({ state }, previous) => {
+  connectionStore.subscribe(({ state, client }, previous) => {
+    // A closed client reports nothing more, not even the end of its approvals.
+    if (!client && previous.client) statusStore.getState().receiveApprovals([]);
     if (state === 'online' && previous.state !== 'online') handleOnline();
     if (state !== 'online' && previous.state === 'online') handleOffline();
   });

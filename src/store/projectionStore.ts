@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { rejectOnAbort } from '../services/desktop/cancellation';
 import type { DesktopClient } from '../services/desktop/DesktopClient';
 import type { ProjectedItemRef, StepDirection } from '../types/projection';
 import type { ScheduleItem } from '../types/schedule';
@@ -43,12 +44,16 @@ export function createProjectionStore(
       const isAnotherStep =
         command.type === 'stepSlide' && get().pendingCommand?.type === 'stepSlide';
       if (get().pendingCommand && !isAnotherStep) abortUnsentSteps();
+      const { signal } = abortController;
       try {
-        const confirmation = sendCommand(context.getOnlineClient(), abortController.signal);
+        const confirmation = sendCommand(context.getOnlineClient(), signal);
         set({ pendingCommand: command });
-        await confirmation;
+        await rejectOnAbort(confirmation, signal);
       } catch (error) {
-        if (get().pendingCommand === command) set({ pendingCommand: null });
+        // The command that replaced this one, or its abandonment, reports the outcome.
+        if (signal.aborted) return;
+        abortUnsentSteps();
+        set({ pendingCommand: null });
         context.reportCommandError(error);
         return;
       }

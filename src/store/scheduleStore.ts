@@ -25,19 +25,29 @@ export interface ScheduleStore {
 }
 
 export function createScheduleStore(context: SessionContext): StoreApi<ScheduleStore> {
-  // Revisions restart with the desktop, so responses are ordered by when they were requested.
-  let sequenceNumber = 0;
-  let shownSequenceNumber = 0;
+  /** A logical clock that orders the starts and ends of requests. */
+  let clock = 0;
+  let shownAt = 0;
 
   return createStore<ScheduleStore>((set, get) => {
-    function showSchedule(received: Schedule, requestSequenceNumber: number): void {
+    /** Revisions restart with the desktop, so they order only the responses that overlap. */
+    function showIfNewest(received: Schedule, requestedAt: number): void {
       const { schedule, cursorItemId } = get();
-      shownSequenceNumber = requestSequenceNumber;
+      if (schedule && requestedAt < shownAt && received.revision < schedule.revision) return;
+      shownAt = ++clock;
       set({
         schedule: replaceEqualDeep(schedule, received),
         cursorItemId: relocateCursor(schedule?.items ?? [], received.items, cursorItemId),
         loadFailure: null,
       });
+    }
+
+    /** Throws when the app goes offline during the load, so that the edit is not sent later. */
+    async function loadRevision(client: DesktopClient): Promise<number> {
+      const assertStillOnline = context.createOnlineAssertion();
+      const { revision } = await client.fetchSchedule();
+      assertStillOnline();
+      return revision;
     }
 
     /** Resolves to true when the desktop applied the edit. */
@@ -46,10 +56,9 @@ export function createScheduleStore(context: SessionContext): StoreApi<ScheduleS
     ): Promise<boolean> {
       try {
         const client = context.getOnlineClient();
-        const { revision } = get().schedule ?? (await client.fetchSchedule());
-        const result = await sendEdit(client, revision);
-        const isNewer = result.revision > (get().schedule?.revision ?? -1);
-        if (isNewer) showSchedule(result, ++sequenceNumber);
+        const requestedAt = ++clock;
+        const revision = get().schedule?.revision ?? (await loadRevision(client));
+        showIfNewest(await sendEdit(client, revision), requestedAt);
         return true;
       } catch (error) {
         if (getFailureKind(error) === 'conflict') await get().refreshSchedule();
@@ -67,16 +76,11 @@ export function createScheduleStore(context: SessionContext): StoreApi<ScheduleS
       pendingOrder: null,
 
       async refreshSchedule() {
-        const requestSequenceNumber = ++sequenceNumber;
+        const requestedAt = ++clock;
         try {
-          const schedule = await context.getOnlineClient().fetchSchedule();
-          if (requestSequenceNumber > shownSequenceNumber) {
-            showSchedule(schedule, requestSequenceNumber);
-          }
+          showIfNewest(await context.getOnlineClient().fetchSchedule(), requestedAt);
         } catch (error) {
-          if (requestSequenceNumber > shownSequenceNumber) {
-            set({ loadFailure: getFailureKind(error) });
-          }
+          if (requestedAt > shownAt) set({ loadFailure: getFailureKind(error) });
         }
       },
       async addItem(item) {

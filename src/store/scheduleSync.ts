@@ -6,12 +6,37 @@ type SyncedStores = Pick<
   'connectionStore' | 'statusStore' | 'projectionStore' | 'scheduleStore'
 >;
 
-/** Called on every status, so that a refetch that failed is repeated with the next poll. */
-export function refreshStaleSchedule(stores: SyncedStores): void {
-  const { schedule, loadFailure, refreshSchedule } = stores.scheduleStore.getState();
-  const reportedRevision = stores.statusStore.getState().status?.scheduleRevision;
-  const isStale = loadFailure !== null || schedule?.revision !== reportedRevision;
-  if (isStale && stores.connectionStore.getState().state === 'online') void refreshSchedule();
+interface ScheduleSync {
+  refresh: () => void;
+  /** Called on every status, so that a refetch that failed is repeated with the next poll. */
+  refreshIfStale: () => void;
+}
+
+/** Follows the reported revision with one request at a time for each value. */
+export function createScheduleSync(stores: SyncedStores): ScheduleSync {
+  const { connectionStore, statusStore, scheduleStore } = stores;
+  let pendingRefresh: { revision: number | undefined } | null = null;
+
+  function refresh(): void {
+    const request = { revision: statusStore.getState().status?.scheduleRevision };
+    pendingRefresh = request;
+    void scheduleStore
+      .getState()
+      .refreshSchedule()
+      .then(() => {
+        if (pendingRefresh === request) pendingRefresh = null;
+      });
+  }
+
+  function refreshIfStale(): void {
+    const { schedule, loadFailure } = scheduleStore.getState();
+    const revision = statusStore.getState().status?.scheduleRevision;
+    if (connectionStore.getState().state !== 'online') return;
+    if (pendingRefresh && pendingRefresh.revision === revision) return;
+    if (loadFailure !== null || schedule?.revision !== revision) refresh();
+  }
+
+  return { refresh, refreshIfStale };
 }
 
 /** Keeps the schedule cursor on the live row, whoever projected it. */

@@ -1,4 +1,4 @@
-import { PROTOCOLS, SHORT_TIMEOUT_MS, connect, getOutcome } from './support';
+import { PROTOCOLS, SHORT_TIMEOUT_MS, connect, getOutcome, waitUntil } from './support';
 
 const COMMAND_FILTER = { method: 'POST', once: true };
 
@@ -86,7 +86,7 @@ describe.each(PROTOCOLS)('screen commands over the %s API', (protocol) => {
   });
 
   test('Clear and the poll wait for neither a stalled command nor stalled reads', async () => {
-    const { desktop, client, tapSection } = await connectWithLiveSong(protocol);
+    const { desktop, client, tapSection, waitForLiveItem } = await connectWithLiveSong(protocol);
     const stall = desktop.faults.add({ type: 'stall', ...COMMAND_FILTER });
     desktop.faults.add({ type: 'stall', path: '/api/pictures' });
     const stalled = [
@@ -94,7 +94,8 @@ describe.each(PROTOCOLS)('screen commands over the %s API', (protocol) => {
       ...Array.from({ length: 6 }, () => getOutcome(client.fetchPictures())),
     ];
     await stall.matched;
-    const urgent = getOutcome(Promise.all([client.clearScreen(), client.refreshStatus()]));
+    void getOutcome(client.clearScreen());
+    const urgent = getOutcome(waitForLiveItem(null));
     expect(await Promise.race([urgent, ...stalled])).toBe('succeeded');
     expect(desktop.getRequests({ path: '/api/pictures' })).toHaveLength(2);
   });
@@ -117,9 +118,24 @@ describe.each(PROTOCOLS)('screen commands over the %s API', (protocol) => {
     const hold = desktop.faults.add({ type: 'holdResponse', ...COMMAND_FILTER });
     const outcome = tapSection(1);
     await hold.matched;
-    await client.clearScreen();
+    const cleared = client.clearScreen();
+    await waitUntil(() => expect(desktop.getScreen()).toBeNull());
     hold.release();
-    await outcome;
+    await Promise.all([outcome, cleared]);
     expect(getLiveItem()).toBeNull();
+  });
+
+  test('Clear is not confirmed when the command that it overtook arrives after it', async () => {
+    const { desktop, client, tapSection, getLiveItem } = await connectWithLiveSong(protocol, {
+      timing: { confirmationTimeoutMs: SHORT_TIMEOUT_MS },
+    });
+    const hold = desktop.faults.add({ type: 'hold', ...COMMAND_FILTER });
+    void tapSection(1);
+    await hold.matched;
+    const outcome = getOutcome(client.clearScreen());
+    await waitUntil(() => expect(desktop.getScreen()).toBeNull());
+    hold.release();
+    expect(await outcome).toBe('outcomeUnknown');
+    expect(getLiveItem()).toMatchObject({ sectionIndex: 1 });
   });
 });

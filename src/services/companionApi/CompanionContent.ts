@@ -34,10 +34,10 @@ export class CompanionContent {
   readonly bibleLibrary: BibleLibrary;
   readonly pictureLibrary: PictureLibrary;
   readonly presentationLibrary: PresentationLibrary;
+  readonly songCommands: SongCommands;
   readonly bibleCommands: BibleCommands;
   readonly presentationCommands: PresentationCommands;
   private readonly songTracker: LiveSongTracker;
-  private readonly songCommands: SongCommands;
   private readonly pictureCommands: PictureCommands;
 
   constructor(private readonly options: CompanionContentOptions) {

@@ -41,7 +41,7 @@ export class CompanionSession {
     };
     const http = new HttpClient(options, scope);
     const state = new DesktopState(onListChanged);
-    const channel = new PushChannel(options, scope, {
+    const channel: PushChannel = new PushChannel(options, scope, {
       onOpen: (burst) => this.handleOpen(burst),
       onEnvelope: (envelope) => this.eventHandler.applyEvent(envelope) && live.update(),
       onClose: (error) => this.handleClose(error),
@@ -49,6 +49,7 @@ export class CompanionSession {
     const live = new LiveStatus({
       state,
       scope,
+      isChannelOpen: () => channel.isOpen,
       findLiveItem: () => this.content.findLiveItem(),
       onStatus: (status) => this.emit({ type: 'statusReceived', status }),
     });
@@ -66,7 +67,8 @@ export class CompanionSession {
       content,
       timing,
     });
-    this.stepper = new SlideStepper(state, channel, screen, timing.confirmationTimeoutMs);
+    const presentations = content.presentationCommands;
+    this.stepper = new SlideStepper({ http, state, channel, screen, presentations, timing });
     this.eventHandler = new PushEventHandler({
       state,
       content,
@@ -94,6 +96,7 @@ export class CompanionSession {
   suspend(): void {
     this.suspensionCount += 1;
     this.hasMissedEvents = false;
+    this.schedule.suspend();
     this.channel.close();
   }
 

@@ -60,8 +60,12 @@ export class DesktopState {
     if (!mayBeStale) this.applySlidePosition(positionPayload);
   }
 
+  hasScheduleRows(rows: ScheduleRow[]): boolean {
+    return JSON.stringify(rows) === JSON.stringify(this.scheduleRows);
+  }
+
   applyScheduleRows(rows: ScheduleRow[]): void {
-    if (JSON.stringify(rows) === JSON.stringify(this.scheduleRows)) return;
+    if (this.hasScheduleRows(rows)) return;
     const previousRows = this.scheduleRows;
     this.scheduleRows = rows;
     this.incrementScheduleRevision();

@@ -16,6 +16,7 @@ export type LivePredicate = (current: LiveItem | null) => boolean;
 interface LiveStatusOptions {
   state: DesktopState;
   scope: OperationScope;
+  isChannelOpen: () => boolean;
   /** Resolves with null when the live content is not in any list. */
   findLiveItem: () => Promise<LiveItem | null>;
   onStatus: (status: ServerStatus) => void;
@@ -56,6 +57,7 @@ export class LiveStatus {
 
   /** Call after each change of `DesktopState`. Only the newest lookup is published. */
   update(): void {
+    if (!this.options.isChannelOpen()) return;
     const updateId = ++this.updateCount;
     this.lookupTimer ??= setTimeout(() => this.publishStatus(null), LOOKUP_TIMEOUT_MS);
     void this.options
@@ -84,9 +86,9 @@ export class LiveStatus {
     );
   }
 
-  /** The push channel has closed, so the state is stale until the next `publishPoll`. */
+  /** The push channel has closed, so the state is stale until it reopens. */
   interrupt(error: DesktopError): void {
-    this.response = null;
+    this.updateCount += 1;
     this.stopLookupTimer();
     this.waiters.forEach(({ reject }) => reject(error));
     this.waiters.clear();

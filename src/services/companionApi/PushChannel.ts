@@ -25,6 +25,7 @@ export class PushChannel {
   isOpen = false;
   private connection: SocketConnection | null = null;
   private pendingRefresh: Promise<void> | null = null;
+  private isSuspended = true;
 
   constructor(
     private readonly options: Omit<DesktopClientOptions, 'onEvent'>,
@@ -34,6 +35,7 @@ export class PushChannel {
 
   /** Proves that the socket is alive, and opens a new one when it is closed or half-open. */
   refresh(): Promise<void> {
+    this.isSuspended = false;
     if (this.pendingRefresh) return this.pendingRefresh;
     const pendingRefresh = this.verifyOrConnect().finally(() => {
       if (this.pendingRefresh === pendingRefresh) this.pendingRefresh = null;
@@ -42,10 +44,15 @@ export class PushChannel {
     return pendingRefresh;
   }
 
-  /** Waits for a connection that is being opened, but opens none. */
+  /** Reopens a socket that dropped, but not one that `close` closed. */
   async requireOpen(): Promise<void> {
-    if (!this.isOpen) await this.pendingRefresh;
+    if (!this.isOpen && !this.isSuspended) await Promise.allSettled([this.refresh()]);
     this.assertOpen();
+  }
+
+  /** Resolves when every event that the desktop has sent so far has arrived, or the socket closes. */
+  async waitForEvents(): Promise<void> {
+    if (this.isOpen) await Promise.allSettled([this.sendHeartbeat(this.getOpenConnection())]);
   }
 
   assertOpen(): void {
@@ -53,6 +60,7 @@ export class PushChannel {
   }
 
   close(): void {
+    this.isSuspended = true;
     this.pendingRefresh = null;
     this.connection?.close(new DesktopError('cancelled', 'The client closed the WebSocket'));
   }
@@ -91,7 +99,7 @@ export class PushChannel {
       if (this.connection) return await this.sendHeartbeat(this.connection);
     } catch (error) {
       const failureKind = getFailureKind(error);
-      if (failureKind === 'cancelled' || failureKind === 'blocked') throw error;
+      if (this.isSuspended || failureKind === 'cancelled' || failureKind === 'blocked') throw error;
     }
     await this.connect();
   }

@@ -11,6 +11,8 @@ import type { PushChannel } from './PushChannel';
 // The desktop answers before it acts. The next command waits up to this long for the effect,
 // because it would otherwise address the previous song or slide.
 const EFFECT_TIMEOUT_MS = 1_000;
+// A section that is selected during the fade-out, which takes up to 2 s, is cleared with it.
+const CLEAR_EFFECT_TIMEOUT_MS = 2_500;
 
 interface ScreenCommandsOptions {
   http: HttpClient;
@@ -42,10 +44,17 @@ export class ScreenCommands {
   }
 
   clearScreen(): Promise<void> {
-    return this.queue.runImmediately(async (turn) => {
+    return this.queue.runImmediately(async (turn, waitForOvertaken) => {
       await postCommand(this.options.http, '/api/clear');
-      await this.waitUntil(turn, (current) => current === null);
+      await waitForOvertaken();
+      await this.waitUntil(turn, (current) => current === null, {
+        effectTimeoutMs: CLEAR_EFFECT_TIMEOUT_MS,
+      });
     });
+  }
+
+  waitForCommands(): Promise<void> {
+    return this.queue.waitForTurns();
   }
 
   /** Sends a request that needs no approval. */
@@ -75,14 +84,19 @@ export class ScreenCommands {
   async waitUntil(
     turn: CommandTurn,
     isSatisfied: LivePredicate,
-    timeoutMs = this.options.timing.confirmationTimeoutMs,
+    limits: { timeoutMs?: number; effectTimeoutMs?: number } = {},
   ): Promise<void> {
-    const releaseTimer = setTimeout(turn.release, EFFECT_TIMEOUT_MS);
+    const { channel, live, timing } = this.options;
+    const { timeoutMs = timing.confirmationTimeoutMs, effectTimeoutMs = EFFECT_TIMEOUT_MS } =
+      limits;
+    // On a slow link the effect may have happened, with its event still on the way.
+    const releaseWhenCurrent = (): void => void channel.waitForEvents().then(turn.release);
+    const releaseTimer = setTimeout(releaseWhenCurrent, effectTimeoutMs);
     try {
-      await this.options.channel.requireOpen().catch((cause: unknown) => {
+      await channel.requireOpen().catch((cause: unknown) => {
         throw new DesktopError('outcomeUnknown', 'No live state confirms the command', { cause });
       });
-      await this.options.live.waitUntil(isSatisfied, timeoutMs);
+      await live.waitUntil(isSatisfied, timeoutMs);
     } finally {
       clearTimeout(releaseTimer);
       turn.release();

@@ -85,6 +85,8 @@ export const deckListSchema = z.object({ presentations: z.array(deckSchema) });
 export const slidePositionSchema = z.object({ id: z.string(), index: integer, total: integer });
 export type SlidePosition = z.output<typeof slidePositionSchema>;
 
+export const playbackSchema = z.object({ looping: z.boolean() });
+
 const scheduleRowSchema = z.object({
   id: z.string(),
   type: text,

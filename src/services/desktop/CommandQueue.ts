@@ -9,6 +9,8 @@ export interface CommandTurn {
 
 export type Command<T> = (turn: CommandTurn) => Promise<T>;
 
+type EndTurn = (errorForWaiters: DesktopError | null) => void;
+
 /** After a lost request, the waiting commands would arrive late and in an unknown order. */
 function findErrorForWaiters(error: unknown): DesktopError | null {
   const failureKind = getFailureKind(error);
@@ -17,6 +19,21 @@ function findErrorForWaiters(error: unknown): DesktopError | null {
     failureKind === 'unreachable' ? 'unreachable' : 'timeout',
     `Not sent, because the previous command failed with kind=${failureKind}`,
   );
+}
+
+async function runTurn<T>(
+  signal: AbortSignal | undefined,
+  endTurn: EndTurn,
+  command: Command<T>,
+): Promise<T> {
+  try {
+    return await command({ signal, release: () => endTurn(null) });
+  } catch (error) {
+    endTurn(findErrorForWaiters(error));
+    throw error;
+  } finally {
+    endTurn(null);
+  }
 }
 
 /** Makes commands arrive in call order: each starts when the previous one has ended its turn. */
@@ -30,29 +47,44 @@ export class CommandQueue {
     const execute = async (): Promise<T> => {
       const previousError = previousTurn && (await previousTurn);
       if (previousError) endTurn(previousError);
-      try {
+      return runTurn(signal, endTurn, (turn) => {
         throwIfAborted(signal);
         if (previousError) throw previousError;
-        return await command({ signal, release: () => endTurn(null) });
-      } catch (error) {
-        endTurn(findErrorForWaiters(error));
-        throw error;
-      } finally {
-        endTurn(null);
-      }
+        return command(turn);
+      });
     };
     return rejectOnAbort(execute(), signal);
   }
 
-  /** Waits for nothing; later commands still wait for this one. */
-  runImmediately<T>(command: Command<T>): Promise<T> {
-    this.lastTurn = null;
-    return this.run(undefined, command);
+  /**
+   * Waits for nothing, so it may overtake earlier commands. `waitForOvertaken` resolves with true
+   * when there were any and they have ended. Later commands wait for all of them.
+   */
+  runImmediately<T>(
+    command: (turn: CommandTurn, waitForOvertaken: () => Promise<boolean>) => Promise<T>,
+  ): Promise<T> {
+    const previousTurn = this.lastTurn;
+    const endTurn = this.appendTurn();
+    const endAfterPrevious: EndTurn = (error) => {
+      if (previousTurn) void previousTurn.then((previousError) => endTurn(error ?? previousError));
+      else endTurn(error);
+    };
+    const waitForOvertaken = async (): Promise<boolean> => {
+      const cause = await previousTurn;
+      if (!cause) return previousTurn !== null;
+      throw new DesktopError('outcomeUnknown', 'An overtaken command may still arrive', { cause });
+    };
+    return runTurn(undefined, endAfterPrevious, (turn) => command(turn, waitForOvertaken));
+  }
+
+  /** Resolves when the commands that are running or waiting now have ended their turns. */
+  async waitForTurns(): Promise<void> {
+    await this.lastTurn;
   }
 
   /** Returns the function that ends the turn. Only its first call counts. */
-  private appendTurn(): (error: DesktopError | null) => void {
-    let resolveTurn: (error: DesktopError | null) => void;
+  private appendTurn(): EndTurn {
+    let resolveTurn: EndTurn;
     const turn = new Promise<DesktopError | null>((resolve) => (resolveTurn = resolve));
     this.lastTurn = turn;
     return (error) => {

@@ -13,7 +13,7 @@ export type DesktopEvent =
   | { type: 'statusReceived'; status: ServerStatus }
   | { type: 'listChanged'; listName: LibraryListName }
   | { type: 'approvalsChanged'; approvals: PendingApproval[] }
-  /** The push channel closed. The next `refreshStatus` reopens it. */
+  /** The push channel closed. The next `refreshStatus` or command reopens it. */
   | { type: 'channelClosed' };
 
 export interface DesktopClientOptions {
@@ -42,7 +42,8 @@ export interface DesktopClient {
   refreshStatus(): Promise<void>;
   /**
    * Closes the push channel until the next `refreshStatus`. Pending approvals continue, except a
-   * removal's, whose decision needs that channel: it rejects with `outcomeUnknown`.
+   * removal's, whose decision needs that channel: it rejects with `outcomeUnknown`. Edits that are
+   * not yet sent never will be, and reject with `timeout`.
    */
   suspend(): void;
   /** Aborts every request and emits no further event. Safe to call twice. */
@@ -68,6 +69,7 @@ export interface DesktopClient {
   projectScheduleItem(item: ScheduleItem, signal: AbortSignal): Promise<void>;
   /** Steps the live presentation. Calls accumulate in order; a step past an end does nothing. */
   stepSlide(direction: StepDirection, signal: AbortSignal): Promise<void>;
+  /** Sent at once. Rejects with `outcomeUnknown` when a command that it overtook undoes it. */
   clearScreen(): Promise<void>;
 
   fetchSchedule(): Promise<Schedule>;

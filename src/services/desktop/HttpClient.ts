@@ -2,16 +2,18 @@ import type { DesktopAddress, TimingSettings } from '../../types/connection';
 import type { ImageRequest } from '../../types/media';
 import { rejectOnAbort } from './cancellation';
 import { DesktopError } from './DesktopError';
-import type { OperationScope } from './OperationScope';
+import type { OperationLimits, OperationScope } from './OperationScope';
 import { parseResponse, type Schema } from './parseResponse';
 import { createRequestTarget, isDesktopPath } from './requestTarget';
-import { readText, type TextResponse } from './responseBody';
+import { getContentLength, readText, type TextResponse } from './responseBody';
 import { Semaphore } from './Semaphore';
 
 // Android runs five requests per host. Two stay free for Clear and the poll.
 const SHARED_CONNECTION_COUNT = 3;
 // One fewer, so that reads alone never delay a command.
 const READ_CONNECTION_COUNT = 2;
+// A larger body, such as a big song list, gets the timeout once for each part of this size.
+const BYTE_COUNT_PER_TIMEOUT = 2 * 1024 * 1024;
 
 interface HttpClientOptions {
   address: DesktopAddress;
@@ -90,7 +92,8 @@ export class HttpClient {
     const { uri, headers } = createRequestTarget(address, deviceId, path);
     const description = `${method} ${path}`;
     const timeoutKind = method === 'GET' ? 'timeout' : 'outcomeUnknown';
-    return this.scope.run({ description, timeoutMs, timeoutKind, signal }, async (fetchSignal) => {
+    const limits: OperationLimits = { description, timeoutMs, timeoutKind, signal };
+    return this.scope.run(limits, async (fetchSignal, restartTimeout) => {
       try {
         const response = await fetch(uri, {
           method,
@@ -100,6 +103,8 @@ export class HttpClient {
           redirect: 'manual',
           signal: fetchSignal,
         });
+        const partCount = Math.ceil(getContentLength(response) / BYTE_COUNT_PER_TIMEOUT);
+        if (partCount > 1) restartTimeout(timeoutMs * partCount);
         return await readBody(response);
       } catch (cause) {
         if (cause instanceof DesktopError) throw cause;

@@ -21,21 +21,27 @@ export class OperationScope {
    */
   async run<T>(
     { description, timeoutMs, timeoutKind, signal }: OperationLimits,
-    operation: (signal: AbortSignal) => Promise<T>,
+    operation: (signal: AbortSignal, restartTimeout: (timeoutMs: number) => void) => Promise<T>,
   ): Promise<T> {
     if (this.isClosed || signal?.aborted) throw createCancellationError();
     const controller = new AbortController();
     const result = new Promise<T>((resolve, reject) => {
       const cancel = (): void => reject(createCancellationError());
-      const timer = setTimeout(() => {
-        reject(new DesktopError(timeoutKind, `${description} exceeded timeoutMs=${timeoutMs}`));
-      }, timeoutMs);
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const restartTimeout = (delayMs: number): void => {
+        if (controller.signal.aborted) return;
+        clearTimeout(timer);
+        timer = setTimeout(() => {
+          reject(new DesktopError(timeoutKind, `${description} exceeded timeoutMs=${delayMs}`));
+        }, delayMs);
+      };
+      restartTimeout(timeoutMs);
       this.cancelCallbacks.add(cancel);
       controller.signal.addEventListener('abort', () => {
         clearTimeout(timer);
         this.cancelCallbacks.delete(cancel);
       });
-      operation(controller.signal).then(resolve, reject);
+      operation(controller.signal, restartTimeout).then(resolve, reject);
     });
     try {
       return await rejectOnAbort(result, signal);

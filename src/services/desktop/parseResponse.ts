@@ -1,11 +1,9 @@
 import type { z } from 'zod/v3';
 
-import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
+import { forEachInSlices } from '../../utils/forEachInSlices';
 import { DesktopError } from './DesktopError';
 import type { TextResponse } from './responseBody';
 import { assertSuccess } from './responseStatus';
-
-const ITEMS_PER_SLICE = 250;
 
 export type Schema<T> = z.ZodType<T, z.ZodTypeDef, unknown>;
 
@@ -28,14 +26,6 @@ export function parseJson<T>(text: string, schema: Schema<T>): T {
 export function parseResponse<T>(response: TextResponse, schema: Schema<T>): T {
   assertSuccess(response);
   return parseJson(response.text, schema);
-}
-
-/** Calls `visit` for each item, and yields to the event loop between slices. */
-export async function forEachInSlices<T>(items: T[], visit: (item: T) => void): Promise<void> {
-  for (let start = 0; start < items.length; start += ITEMS_PER_SLICE) {
-    if (start > 0) await yieldToEventLoop();
-    items.slice(start, start + ITEMS_PER_SLICE).forEach(visit);
-  }
 }
 
 /** Omits malformed items. A list without any valid item has another shape, and is an error. */

@@ -31,7 +31,7 @@ export class RevisionClient implements DesktopClient {
   }
 
   suspend(): void {
-    // This protocol has no push channel.
+    this.schedule.suspend();
   }
 
   close(): void {

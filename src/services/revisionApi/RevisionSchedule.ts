@@ -3,6 +3,7 @@ import { CommandQueue } from '../desktop/CommandQueue';
 import type { HttpClient, HttpCommand } from '../desktop/HttpClient';
 import { parseItems, parseResponse } from '../desktop/parseResponse';
 import type { TextResponse } from '../desktop/responseBody';
+import { SuspensionGuard } from '../desktop/SuspensionGuard';
 import { scheduleItemSchema, scheduleSchema } from './schemas';
 
 /** Consecutive edits by this client, with no foreign change between them. */
@@ -25,9 +26,16 @@ function rebaseOrder(itemIds: string[], schedule: Schedule): string[] {
 
 export class RevisionSchedule {
   private readonly queue = new CommandQueue();
+  private readonly guard = new SuspensionGuard();
   private ownEdits: OwnEdits | null = null;
 
   constructor(private readonly http: HttpClient) {}
+
+  suspend(): void {
+    this.guard.recordSuspension();
+    // The desktop may restart meanwhile, and count its revisions anew.
+    this.ownEdits = null;
+  }
 
   async fetchSchedule(): Promise<Schedule> {
     const editsAtStart = this.ownEdits;
@@ -70,7 +78,9 @@ export class RevisionSchedule {
     seenRevision: number,
     createCommand: (revision: number, ownResult: Schedule | undefined) => HttpCommand,
   ): Promise<Schedule> {
+    const assertNotSuspended = this.guard.createAssertion();
     return this.queue.run(undefined, async () => {
+      assertNotSuspended();
       const ownEdits = this.findOwnEditsSince(seenRevision);
       const command = createCommand(ownEdits?.result.revision ?? seenRevision, ownEdits?.result);
       const result = await parseSchedule(await this.http.sendCommand(command));

@@ -16,8 +16,8 @@ export class RevisionScreen {
   private status: ServerStatus | null = null;
   /** A logical clock that orders the starts and ends of requests. */
   private clock = 0;
-  /** A request that started before this time may carry a state older than `status`. */
-  private statusTime = 0;
+  /** When the request that delivered `status` started and ended. */
+  private statusRequest = { startTime: 0, endTime: 0 };
 
   constructor(
     private readonly http: HttpClient,
@@ -25,10 +25,14 @@ export class RevisionScreen {
     private readonly onStatus: (status: ServerStatus) => void,
   ) {}
 
+  /** Resolves when a status that was requested after this call has been published. */
   async refreshStatus(): Promise<void> {
-    const startTime = ++this.clock;
-    const status = parseStatusResponse(await this.http.getStatus(), 'revision', statusSchema);
-    if (startTime > this.statusTime) this.publishStatus(status, startTime);
+    const callTime = this.clock;
+    while (this.statusRequest.startTime <= callTime) {
+      const startTime = ++this.clock;
+      const status = parseStatusResponse(await this.http.getStatus(), 'revision', statusSchema);
+      this.publishIfNewest(status, startTime);
+    }
   }
 
   projectItem(item: ProjectedItemRef, signal: AbortSignal): Promise<void> {
@@ -57,7 +61,11 @@ export class RevisionScreen {
   }
 
   clearScreen(): Promise<void> {
-    return this.queue.runImmediately(() => this.sendCommand('/api/clear'));
+    return this.queue.runImmediately(async (_turn, waitForOvertaken) => {
+      await this.sendCommand('/api/clear');
+      if (!(await waitForOvertaken()) || !this.status?.projecting) return;
+      throw new DesktopError('outcomeUnknown', 'An earlier command arrived after Clear');
+    });
   }
 
   private sendProjectCommand(item: ProjectedItemRef): Promise<void> {
@@ -68,15 +76,18 @@ export class RevisionScreen {
   private async sendCommand(path: string, body?: object): Promise<void> {
     const startTime = ++this.clock;
     const response = await this.http.sendCommand({ method: 'POST', path, body });
-    const status = parseResponse(response, statusSchema);
-    if (startTime > this.statusTime) this.publishStatus(status, ++this.clock);
-    // Another status arrived meanwhile, and only the desktop knows which of the two is newer.
-    else await this.refreshStatus();
+    if (this.publishIfNewest(parseResponse(response, statusSchema), startTime)) return;
+    await this.refreshStatus().catch((cause: unknown) => {
+      throw new DesktopError('outcomeUnknown', `No status confirms ${path}`, { cause });
+    });
   }
 
-  private publishStatus(status: ServerStatus, time: number): void {
+  /** Of two requests that overlap, only the desktop knows which one it answered last. */
+  private publishIfNewest(status: ServerStatus, startTime: number): boolean {
+    if (startTime < this.statusRequest.endTime) return false;
     this.status = status;
-    this.statusTime = time;
+    this.statusRequest = { startTime, endTime: ++this.clock };
     this.onStatus(status);
+    return true;
   }
 }

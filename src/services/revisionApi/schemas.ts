@@ -35,6 +35,9 @@ const liveItemSchema: Schema<LiveItem> = z.union([
   unsupportedItemSchema.transform((item) => ({ ...UNSUPPORTED_KIND, ...item })),
 ]);
 
+// A desktop that shows a video or an announcement has no `ProjectedItemRef` for it.
+const UNNAMED_LIVE_ITEM = { ...UNSUPPORTED_KIND, refId: '', title: '' };
+
 export const statusSchema: Schema<ServerStatus> = z
   .object({
     name: z.string(),
@@ -45,7 +48,7 @@ export const statusSchema: Schema<ServerStatus> = z
   })
   .transform((status) => ({
     ...status,
-    current: status.projecting ? status.current : null,
+    current: status.projecting ? (status.current ?? UNNAMED_LIVE_ITEM) : null,
     isVersionSupported: status.version.split('.')[0] === SUPPORTED_MAJOR_VERSION,
     capabilities: ALL_CAPABILITIES,
   }));

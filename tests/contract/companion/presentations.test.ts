@@ -101,14 +101,14 @@ test('does not select in the open deck while another one replaces it', async () 
   expect(desktop.getScreen()).toMatchObject({ title: 'A', slideIndex: 3 });
 });
 
-test('sends no select after the socket drops during a load', async () => {
+test('sends no select after a suspension during a load', async () => {
   const { desktop, client, findSlide, project, getCommands } = await connect('companion', {
     decks,
     delays: { deckLoadMs: 300 },
   });
   const outcome = getOutcome(project(await findSlide('B', 2)));
   await waitUntil(() => expect(desktop.isIdle()).toBe(false));
-  desktop.faults.dropSockets();
+  client.suspend();
   expect(await outcome).toBe('outcomeUnknown');
   await waitUntil(() => expect(desktop.isIdle()).toBe(true));
   await client.refreshStatus();

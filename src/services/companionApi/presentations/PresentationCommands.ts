@@ -3,6 +3,7 @@ import type { ProjectedItemRef } from '../../../types/projection';
 import type { CommandTurn } from '../../desktop/CommandQueue';
 import { DesktopError, getFailureKind } from '../../desktop/DesktopError';
 import type { OperationScope } from '../../desktop/OperationScope';
+import { sleep } from '../../desktop/sleep';
 import { computeDeckId } from '../desktopPaths';
 import type { DesktopState } from '../DesktopState';
 import type { Deck, ScheduleRow } from '../schemas';
@@ -42,6 +43,11 @@ export class PresentationCommands {
 
   get isLoading(): boolean {
     return this.load !== null;
+  }
+
+  /** Undefined unless the desktop is opening a deck for this phone. */
+  get pendingLoad(): Promise<void> | undefined {
+    return this.load?.result;
   }
 
   findLiveItem(): ProjectedItemRef | null {
@@ -136,7 +142,7 @@ export class PresentationCommands {
         for (;;) {
           const deck = await library.fetchDeck(deckId, pollSignal);
           if (deck) return deck;
-          await new Promise((resolve) => setTimeout(resolve, RENDER_POLL_INTERVAL_MS));
+          await sleep(RENDER_POLL_INTERVAL_MS);
         }
       },
     );
@@ -166,7 +172,9 @@ export class PresentationCommands {
       this.load = load;
       const isLoaded = (): boolean =>
         state.openDeck !== previousDeck && state.openDeck?.id === deck.id;
-      load.result = screen.waitUntil(turn, isLoaded, timing.presentationConfirmationTimeoutMs);
+      load.result = screen.waitUntil(turn, isLoaded, {
+        timeoutMs: timing.presentationConfirmationTimeoutMs,
+      });
       await load.result;
     } finally {
       endLoad();

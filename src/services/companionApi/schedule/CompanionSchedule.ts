@@ -1,8 +1,9 @@
 import type { TimingSettings } from '../../../types/connection';
 import type { NewScheduleItem, Schedule } from '../../../types/schedule';
-import { CommandQueue } from '../../desktop/CommandQueue';
+import { CommandQueue, type CommandTurn } from '../../desktop/CommandQueue';
 import { DesktopError } from '../../desktop/DesktopError';
 import type { HttpClient } from '../../desktop/HttpClient';
+import { SuspensionGuard } from '../../desktop/SuspensionGuard';
 import type { ApprovalTracker } from '../ApprovalTracker';
 import type { CompanionContent } from '../CompanionContent';
 import type { DesktopState } from '../DesktopState';
@@ -26,6 +27,7 @@ export class CompanionSchedule {
   private readonly editQueue = new CommandQueue();
   /** A removal's decision names no row, so the next one is sent only after it. */
   private readonly removalQueue = new CommandQueue();
+  private readonly guard = new SuspensionGuard();
 
   constructor(private readonly options: CompanionScheduleOptions) {}
 
@@ -35,42 +37,65 @@ export class CompanionSchedule {
   }
 
   async reloadRows(): Promise<void> {
-    const { http, state, live } = this.options;
+    const { http, channel, state, live } = this.options;
     const rowsAtStart = state.scheduleRows;
     const rows = await http.getJson('/api/schedule', scheduleSchema);
-    // A push that arrived meanwhile may be newer than this response.
-    if (state.scheduleRows !== rowsAtStart) return;
+    // A push that is still on the way may be older than this response.
+    if (!state.hasScheduleRows(rows)) await channel.waitForEvents();
+    if (state.hasScheduleRows(rows)) return;
+    // Only the desktop knows whether the rows that arrived meanwhile are newer.
+    if (state.scheduleRows !== rowsAtStart) return this.reloadRows();
     state.applyScheduleRows(rows);
     live.update();
   }
 
+  suspend(): void {
+    this.guard.recordSuspension();
+  }
+
   addItem(item: NewScheduleItem): Promise<Schedule> {
-    const { http, state, approvals, content, timing } = this.options;
-    return this.editQueue.run(undefined, async (turn) => {
-      const desktopItem = await content.createScheduleItem(item);
-      const previousIds = new Set(state.scheduleRows.map(({ id }) => id));
-      const send = (): Promise<void> =>
-        postItem(http, '/api/schedule/add', desktopItem, timing.approvalTimeoutMs);
-      await approvals.requestApproval({ action: 'add', title: item.title, send }, turn);
-      // The desktop does not return the new row's id.
-      return this.waitForRows((rows) =>
-        rows.some(({ id, type }) => type === item.kind && !previousIds.has(id)),
-      );
+    const assertNotSuspended = this.guard.createAssertion();
+    return this.editQueue.run(undefined, (turn) => {
+      const add = (): Promise<Schedule> => this.sendAdd(item, turn, assertNotSuspended);
+      return item.kind === 'song' ? this.options.content.songCommands.runAdd(add) : add();
     });
   }
 
   removeItem(rowId: string): Promise<Schedule> {
     const { channel, state, approvals } = this.options;
+    const assertNotSuspended = this.guard.createAssertion();
     return this.removalQueue.run(undefined, () =>
       this.editQueue.run(undefined, async (turn) => {
+        assertNotSuspended();
         await channel.requireOpen();
         const row = state.scheduleRows.find(({ id }) => id === rowId);
         if (!row) throw new DesktopError('conflict', `The schedule has no rowId=${rowId}`);
-        const send = (): Promise<void> =>
-          channel.sendForApproval('remove_from_schedule', { id: rowId });
+        const send = (): Promise<void> => {
+          assertNotSuspended();
+          return channel.sendForApproval('remove_from_schedule', { id: rowId });
+        };
         await approvals.requestApproval({ action: 'remove', title: row.displayText, send }, turn);
         return this.waitForRows((rows) => rows.every(({ id }) => id !== rowId));
       }),
+    );
+  }
+
+  private async sendAdd(
+    item: NewScheduleItem,
+    turn: CommandTurn,
+    assertNotSuspended: () => void,
+  ): Promise<Schedule> {
+    const { http, state, approvals, content, timing } = this.options;
+    const desktopItem = await content.createScheduleItem(item);
+    const previousIds = new Set(state.scheduleRows.map(({ id }) => id));
+    const send = (): Promise<void> => {
+      assertNotSuspended();
+      return postItem(http, '/api/schedule/add', desktopItem, timing.approvalTimeoutMs);
+    };
+    await approvals.requestApproval({ action: 'add', title: item.title, send }, turn);
+    // The desktop does not return the new row's id.
+    return this.waitForRows((rows) =>
+      rows.some(({ id, type }) => type === item.kind && !previousIds.has(id)),
     );
   }
 

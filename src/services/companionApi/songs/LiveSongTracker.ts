@@ -53,7 +53,7 @@ function locateSlide(candidate: Candidate, frame: LiveFrame, previous: LiveSong 
 export class LiveSongTracker {
   /** The song that this phone is projecting. It wins over namesakes with the same live slide. */
   requestedSongId: string | null = null;
-  private lastLive: { slideKey: string; song: LiveSong } | null = null;
+  private lastLive: { slideKey: string | null; song: LiveSong } | null = null;
   private lookupCount = 0;
 
   constructor(private readonly library: SongLibrary) {}
@@ -77,6 +77,11 @@ export class LiveSongTracker {
   async findSelectableSong(frame: LiveFrame | null): Promise<LiveSong | null> {
     if (frame?.liveSlide === 'LYRICS') return this.findSong(frame);
     return frame && getSlideKey(frame) === this.lastLive?.slideKey ? this.findSong(frame) : null;
+  }
+
+  /** Until a song is live again, none is selectable. */
+  forgetStagedSong(): void {
+    if (this.lastLive) this.lastLive.slideKey = null;
   }
 
   private async findSong(frame: LiveFrame): Promise<LiveSong | null> {

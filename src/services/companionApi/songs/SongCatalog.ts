@@ -1,7 +1,8 @@
 import type { Song, Songbook } from '../../../types/song';
+import { forEachInSlices } from '../../../utils/forEachInSlices';
 import { appendToGroup } from '../../desktop/appendToGroup';
 import { DesktopError } from '../../desktop/DesktopError';
-import { forEachInSlices, parseJson } from '../../desktop/parseResponse';
+import { parseJson } from '../../desktop/parseResponse';
 import { assertSongCountWithinLimit } from '../../desktop/SongListParser';
 import { catalogSongSchema, songCatalogSchema, type CatalogSong } from '../schemas';
 

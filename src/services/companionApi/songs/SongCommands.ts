@@ -1,6 +1,7 @@
 import type { CommandTurn } from '../../desktop/CommandQueue';
 import { rejectOnAbort } from '../../desktop/cancellation';
 import { DesktopError, getFailureKind } from '../../desktop/DesktopError';
+import { sleep } from '../../desktop/sleep';
 import type { DesktopState } from '../DesktopState';
 import type { ScheduleRow } from '../schemas';
 import type { ScreenCommands } from '../ScreenCommands';
@@ -25,7 +26,12 @@ function assertSectionExists(
   throw new DesktopError('notFound', `The song has no sectionIndex=${sectionIndex}`);
 }
 
+// Loading the song that is already on its first slide causes no event, so this long is allowed.
+const RELOAD_DURATION_MS = 500;
+
 export class SongCommands {
+  private pendingAddCount = 0;
+
   constructor(
     private readonly state: DesktopState,
     private readonly library: SongLibrary,
@@ -64,6 +70,18 @@ export class SongCommands {
     return createSongItem(entry);
   }
 
+  /** Unless a song is live, the desktop makes an added song the one that a select addresses. */
+  async runAdd<T>(addSong: () => Promise<T>): Promise<T> {
+    this.pendingAddCount += 1;
+    try {
+      await this.screen.waitForCommands();
+      return await addSong();
+    } finally {
+      this.pendingAddCount -= 1;
+      this.tracker.forgetStagedSong();
+    }
+  }
+
   /** Resolves with false, and sends nothing, when the select would address another song. */
   private async selectSection(
     turn: CommandTurn,
@@ -74,6 +92,7 @@ export class SongCommands {
     const song = await rejectOnAbort(this.tracker.findSelectableSong(frame), turn.signal);
     if (frame !== this.state.liveFrame) return this.selectSection(turn, songId, sectionIndex);
     if (song?.entry.song.id !== songId) return false;
+    if (this.pendingAddCount > 0 && frame?.liveSlide !== 'LYRICS') return false;
     assertSectionExists(song, sectionIndex);
     const desktopIndex = sectionIndex + song.indexOffset;
     await this.screen.select(turn, `${getSongPath(song.entry)}/select?section=${desktopIndex}`);
@@ -82,7 +101,13 @@ export class SongCommands {
   }
 
   private async loadSong(turn: CommandTurn, { song }: CatalogEntry, item: object): Promise<void> {
+    const previousFrame = this.state.liveFrame;
     await this.screen.project(turn, { refId: song.id, title: song.title, item });
+    const isReload =
+      previousFrame?.liveSlide === 'LYRICS' &&
+      previousFrame.songTitle === song.title &&
+      !previousFrame.songSectionIndex;
+    if (isReload && this.state.liveFrame === previousFrame) await sleep(RELOAD_DURATION_MS);
     this.tracker.requestedSongId = song.id;
     try {
       await this.waitForSection(turn, song.id, 0, 0);
