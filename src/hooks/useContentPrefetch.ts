@@ -5,7 +5,7 @@ import { useScheduleStore } from './stores';
 import { useIsOnline } from './useConnection';
 import { useLibraryList } from './useLibraryList';
 import { getSongsById } from './useSongs';
-import { useSongSearchIndex } from './useSongSearch';
+import { useSongSearchIndexes } from './useSongSearch';
 
 const MAX_PREPARING_DELAY_MS = 30_000;
 
@@ -53,7 +53,7 @@ function usePreparingPresentationPoll(): void {
 
 /** Loads what a service is likely to need before the operator asks for it. */
 export function useContentPrefetch(): void {
-  useSongSearchIndex();
+  useSongSearchIndexes();
   useScheduledLyricsPrefetch();
   usePreparingPresentationPoll();
 }

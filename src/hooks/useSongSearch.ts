@@ -1,29 +1,26 @@
 import { useDeferredValue, useMemo } from 'react';
-import { getSongSections, type SectionsBySongId } from '../store/lyricsStore';
+import { getLyricsIndex, getTitleIndex } from '../store/songIndexes';
 import type { Song } from '../types/song';
-import { buildLyricsSearchIndex, searchLyrics, type LyricsMatch } from '../utils/lyricsSearch';
-import { memoizeByIdentity } from '../utils/memoizeByIdentity';
-import { buildSongSearchIndex, searchSongs, type SongSearchIndex } from '../utils/songSearch';
+import { searchLyrics, type LyricsMatch, type LyricsSearchIndex } from '../utils/lyricsSearch';
+import { searchSongs, type SongSearchIndex } from '../utils/songSearch';
 import { useLyricsStore } from './stores';
 import { useLibraryList } from './useLibraryList';
 import { useResolvedValue } from './useResolvedValue';
 
-const getTitleIndex = memoizeByIdentity((songs: Song[]) => buildSongSearchIndex(songs));
+interface SongSearchIndexes {
+  titleIndex: SongSearchIndex | undefined;
+  lyricsIndex: LyricsSearchIndex | undefined;
+}
 
-const getLyricsIndex = memoizeByIdentity((songs: Song[]) =>
-  memoizeByIdentity((sectionsBySongId: SectionsBySongId) =>
-    buildLyricsSearchIndex(
-      songs.flatMap((song) => {
-        const sections = getSongSections(song, sectionsBySongId);
-        return sections ? [{ song, sections }] : [];
-      }),
-    ),
-  ),
-);
-
-export function useSongSearchIndex(): SongSearchIndex | undefined {
+/** Titles are indexed first: the song list waits for them. */
+export function useSongSearchIndexes(): SongSearchIndexes {
   const songs = useLibraryList('songs').data;
-  return useResolvedValue(songs && getTitleIndex(songs));
+  const sectionsBySongId = useLyricsStore((store) => store.sectionsBySongId);
+  const titleIndex = useResolvedValue(songs && getTitleIndex(songs));
+  const lyricsIndex = useResolvedValue(
+    songs && titleIndex && getLyricsIndex(songs)(sectionsBySongId),
+  );
+  return { titleIndex, lyricsIndex };
 }
 
 export interface SongSearchResults {
@@ -34,12 +31,7 @@ export interface SongSearchResults {
 }
 
 export function useSongSearch(query: string, songbookId: string | null): SongSearchResults {
-  const songs = useLibraryList('songs').data;
-  const sectionsBySongId = useLyricsStore((store) => store.sectionsBySongId);
-  const titleIndex = useSongSearchIndex();
-  const lyricsIndex = useResolvedValue(
-    songs && titleIndex && getLyricsIndex(songs)(sectionsBySongId),
-  );
+  const { titleIndex, lyricsIndex } = useSongSearchIndexes();
   // Lyrics are searched in a deferred render, which React drops when another key is typed.
   const lyricsQuery = useDeferredValue(query);
 

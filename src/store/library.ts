@@ -8,6 +8,7 @@ import {
 } from '../services/storage/cachedLists';
 import type { BibleChapterRef, Verse } from '../types/bible';
 import type { FailureKind } from '../types/failure';
+import { reuseEqualItems } from './reuseEqualItems';
 import type { SessionContext } from './SessionContext';
 
 export type LibraryList<Name extends LibraryListName> = CachedListItems[Name][];
@@ -51,7 +52,7 @@ export function createLibrary(
   const queryClient = new QueryClient({
     queryCache: new QueryCache({
       onError: (error) => onFailure(getFailureKind(error)),
-      // Runs only for a load that was not discarded, and after structural sharing.
+      // Runs only for a load that was not discarded.
       onSuccess: (_data, query) => {
         const listName = query.meta?.cachedListName as LibraryListName | undefined;
         const items = query.state.data as LibraryList<LibraryListName>;
@@ -69,7 +70,12 @@ export function createLibrary(
 
     getListQuery: (listName) => ({
       queryKey: getListKey(listName),
-      queryFn: () => LIST_FETCHERS[listName](context.getOnlineClient()),
+      async queryFn() {
+        const items = await LIST_FETCHERS[listName](context.getOnlineClient());
+        return reuseEqualItems(queryClient.getQueryData(getListKey(listName)), items);
+      },
+      // TanStack's own comparison runs in one block, and by index.
+      structuralSharing: false,
       meta: { cachedListName: listName },
     }),
     getRestoreQuery: (listName) => ({

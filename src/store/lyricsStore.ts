@@ -1,7 +1,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getFailureKind } from '../services/desktop/DesktopError';
-import { readCachedList, writeCachedList } from '../services/storage/cachedLists';
+import {
+  readCachedList,
+  writeCachedList,
+  type CachedListItems,
+} from '../services/storage/cachedLists';
 import type { Song, SongSection } from '../types/song';
 import type { SessionContext } from './SessionContext';
 
@@ -36,19 +40,25 @@ export function createLyricsStore(
 ): StoreApi<LyricsStore> {
   let restoration: Promise<void> | undefined;
   let downloadController: AbortController | undefined;
+  // The cache serializes only the pages that hold a new entry object, so the others are kept.
+  const cachedEntries = new Map<string, CachedListItems['lyrics']>();
 
   return createStore<LyricsStore>((set, get) => {
     async function readCachedLyrics(): Promise<void> {
       const entries = (await readCachedList(context.desktopId, 'lyrics'))?.items ?? [];
+      for (const entry of entries) cachedEntries.set(entry.songId, entry);
       set({ sectionsBySongId: new Map(entries.map((entry) => [entry.songId, entry.sections])) });
     }
 
     function publishLyrics(fetched: SectionsBySongId): void {
       if (fetched.size === 0 || sessionSignal.aborted) return;
-      const sectionsBySongId = new Map([...get().sectionsBySongId, ...fetched]);
+      const sectionsBySongId = new Map(get().sectionsBySongId);
+      for (const [songId, sections] of fetched) {
+        sectionsBySongId.set(songId, sections);
+        cachedEntries.set(songId, { songId, sections });
+      }
       set({ sectionsBySongId });
-      const entries = [...sectionsBySongId].map(([songId, sections]) => ({ songId, sections }));
-      void writeCachedList(context.desktopId, 'lyrics', entries);
+      void writeCachedList(context.desktopId, 'lyrics', [...cachedEntries.values()]);
     }
 
     async function fetchExistingSections(

@@ -6,11 +6,11 @@ const SLICE_DURATION_MS = 30;
 /** Calls `visitItem` for each item in order, and yields to the event loop between time slices. */
 export async function forEachInSlices<Item>(
   items: readonly Item[],
-  visitItem: (item: Item) => void,
+  visitItem: (item: Item, index: number) => void,
 ): Promise<void> {
   let sliceEnd = performance.now() + SLICE_DURATION_MS;
-  for (const item of items) {
-    visitItem(item);
+  for (const [index, item] of items.entries()) {
+    visitItem(item, index);
     if (performance.now() >= sliceEnd) {
       await yieldToEventLoop();
       sliceEnd = performance.now() + SLICE_DURATION_MS;

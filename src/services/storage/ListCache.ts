@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { hasSameItems } from '../../utils/hasSameItems';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import {
   type Manifest,
@@ -17,10 +18,6 @@ const PAGE_ITEM_COUNT = 250;
 export interface CachedList<Item> {
   items: Item[];
   fetchedAt: string;
-}
-
-function hasSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
-  return first.length === second.length && first.every((item, index) => item === second[index]);
 }
 
 /** The stored copy of one list. Its operations run one at a time, in call order. */

@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { App } from '../../../App';
+import type { MockDesktopServer } from '../../../dev/desktop/MockDesktopServer';
+import type { Protocol } from '../../../dev/desktop/options';
+import { writeConnectionSettings } from '../../../src/services/storage/connectionSettings';
+import type { TimingSettings } from '../../../src/types/connection';
+import { createMockDeviceServices } from '../../support/createMockDeviceServices';
+
+/** The keys of all AsyncStorage writes so far. */
+export function getWrittenKeys() {
+  return jest.mocked(AsyncStorage.setItem).mock.calls.map(([key]) => key);
+}
+
+/** Renders the app with the desktop's address saved, and counts its React commits. */
+export async function launchProfiledApp(
+  desktop: Pick<MockDesktopServer, 'getHost' | 'getPort'>,
+  protocol: Protocol,
+  timing: TimingSettings,
+) {
+  const { deviceServices } = createMockDeviceServices();
+  await writeConnectionSettings(deviceServices.secureStorage, {
+    host: desktop.getHost(),
+    port: desktop.getPort(protocol),
+    apiKey: null,
+    deviceId: 'verger-profile',
+    lastConnectedAt: new Date().toISOString(),
+    serverName: null,
+  });
+  let commitCount = 0;
+  const view = render(
+    <Profiler id="app" onRender={() => commitCount++}>
+      <App deviceServices={deviceServices} timing={timing} />
+    </Profiler>,
+  );
+  return { view, getCommitCount: () => commitCount };
+}
