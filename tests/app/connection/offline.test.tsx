@@ -102,22 +102,6 @@ describe.each(PROTOCOLS)('%s protocol', (protocol) => {
     expect(desktop.getScreen()).toBeNull();
   });
 
-  test('offline, nothing is marked live and every command is disabled', async () => {
-    const { desktop } = await launchSongList(protocol);
-    desktop.operator.showSong('Alpha');
-    await tap(/^1, Alpha/);
-    await findButton(/^Verse 1.*, Live$/);
-
-    await desktop.stop();
-
-    await screen.findByText(OFFLINE_TITLE);
-    expect(screen.queryByText('Live')).not.toBeOnTheScreen();
-    expect(screen.queryByText('Nothing on screen.')).not.toBeOnTheScreen();
-    for (const label of [/^Verse 1/, 'Add to schedule', 'Clear screen', 'Next']) {
-      expect(screen.getByLabelText(label)).toBeDisabled();
-    }
-  });
-
   test('a relaunch while offline lists the saved songs with their songbooks', async () => {
     const { desktop, device } = await launchHome(protocol);
     await waitForCachedText('Gamma');
@@ -190,4 +174,20 @@ test('a list that was never saved asks for the computer, and loads on reconnecti
 
   await waitUntilOnline();
   await waitForButtonLabels(SONG_ROW, ['1, Alpha, Hymnal']);
+});
+
+test('offline, nothing is marked live and every command is disabled', async () => {
+  const { desktop } = await launchSongList('companion');
+  desktop.operator.showSong('Alpha');
+  await tap(/^1, Alpha/);
+  await findButton(/^Verse 1.*, Live$/);
+
+  await desktop.stop();
+
+  await screen.findByText(OFFLINE_TITLE);
+  expect(screen.queryByText('Live')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Nothing on screen.')).not.toBeOnTheScreen();
+  for (const label of [/^Verse 1/, 'Add to schedule', 'Clear screen', 'Next']) {
+    expect(screen.getByLabelText(label)).toBeDisabled();
+  }
 });

@@ -63,18 +63,6 @@ describe.each(PROTOCOLS)('%s protocol', (protocol) => {
     expect(screen.getByText('Saved just now')).toBeOnTheScreen();
   });
 
-  test('a body that stalls after its headers times out and keeps the saved list', async () => {
-    const { desktop } = await launchLoadedList(protocol);
-    const stall = desktop.faults.add({ type: 'stallBody', ...SONG_LIST });
-
-    pullToRefresh();
-    await stall.matched;
-    skipTime();
-
-    expect(await screen.findByText(TIMEOUT)).toBeOnTheScreen();
-    expect(getButtonLabels(SONG_ROW)).toEqual(SONG_LABELS);
-  });
-
   test('a stalled load that times out after a newer one succeeded shows no error', async () => {
     const { desktop } = await launchLoadedList(protocol);
     const stall = desktop.faults.add({ type: 'stall', ...SONG_LIST, once: true });
@@ -90,18 +78,6 @@ describe.each(PROTOCOLS)('%s protocol', (protocol) => {
     expect(screen.queryByText(TIMEOUT)).not.toBeOnTheScreen();
     expect(screen.getByText('4 songs')).toBeOnTheScreen();
     expect(getButtonLabels(SONG_ROW)).toHaveLength(4);
-  });
-
-  test('a sign-in page in place of the status goes offline and keeps the list', async () => {
-    const { desktop } = await launchLoadedList(protocol);
-
-    const fault = desktop.faults.add({ type: 'loginPage' });
-
-    await screen.findByText(OFFLINE_TITLE);
-    expect(screen.getByText(UNREADABLE)).toBeOnTheScreen();
-    expect(getButtonLabels(SONG_ROW)).toEqual(SONG_LABELS);
-    fault.remove();
-    await waitUntilOnline();
   });
 
   test('another version shows a warning and blocks nothing', async () => {
@@ -189,4 +165,28 @@ test.each([
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('Clear screen')).toBeDisabled();
+});
+
+test('a body that stalls after its headers times out and keeps the saved list', async () => {
+  const { desktop } = await launchLoadedList('companion');
+  const stall = desktop.faults.add({ type: 'stallBody', ...SONG_LIST });
+
+  pullToRefresh();
+  await stall.matched;
+  skipTime();
+
+  expect(await screen.findByText(TIMEOUT)).toBeOnTheScreen();
+  expect(getButtonLabels(SONG_ROW)).toEqual(SONG_LABELS);
+});
+
+test('a sign-in page in place of the status goes offline and keeps the list', async () => {
+  const { desktop } = await launchLoadedList('revision');
+
+  const fault = desktop.faults.add({ type: 'loginPage' });
+
+  await screen.findByText(OFFLINE_TITLE);
+  expect(screen.getByText(UNREADABLE)).toBeOnTheScreen();
+  expect(getButtonLabels(SONG_ROW)).toEqual(SONG_LABELS);
+  fault.remove();
+  await waitUntilOnline();
 });

@@ -15,9 +15,11 @@ import { getButtonLabels, tap, typeInField, waitForButtonLabels } from '../../su
 import { getAddressFields, launchSettings, typeAddress } from './support';
 
 const LOCAL_NETWORK_HEADING = 'Check that Verger is allowed on your network';
-const loopbackFetch = globalThis.fetch;
+const { fetch: loopbackFetch, WebSocket: LoopbackWebSocket } = globalThis;
 
-afterEach(() => void (globalThis.fetch = loopbackFetch));
+afterEach(() => {
+  Object.assign(globalThis, { fetch: loopbackFetch, WebSocket: LoopbackWebSocket });
+});
 
 /**
  * Routes the given `host:port` addresses to desktops on free ports, so that no test binds 8080 or
@@ -28,19 +30,26 @@ function mockNetwork(
   { isSilent = false } = {},
 ) {
   const requests: { address: string; signal: AbortSignal }[] = [];
-  globalThis.fetch = (url: string, options) => {
-    const address = url.split('/')[2];
+  const getAddress = (url: string) => url.split('/')[2];
+
+  function getRoutedUrl(url: string) {
+    const [desktop, protocol] = routes[getAddress(url)] ?? [];
+    if (!desktop) throw new Error(`No route for url=${url}`);
+    return url.replace(getAddress(url), `${desktop.getHost()}:${desktop.getPort(protocol)}`);
+  }
+
+  globalThis.fetch = async (url: string, options) => {
+    const address = getAddress(url);
     requests.push({ address, signal: options.signal });
-    const [desktop, protocol] = routes[address] ?? [];
-    if (desktop) {
-      const target = `${desktop.getHost()}:${desktop.getPort(protocol)}`;
-      return loopbackFetch(url.replace(address, target), options);
+    if (isSilent && !routes[address]) {
+      await new Promise((resolve) => options.signal.addEventListener('abort', resolve));
     }
-    return new Promise((_resolve, reject) => {
-      const error = new Error(`fetch failed: address=${address}`);
-      if (isSilent) options.signal.addEventListener('abort', () => reject(error));
-      else reject(error);
-    });
+    return loopbackFetch(getRoutedUrl(url), options);
+  };
+  globalThis.WebSocket = class extends LoopbackWebSocket {
+    constructor(url: string, ...options) {
+      super(getRoutedUrl(url), ...options);
+    }
   };
   return requests;
 }

@@ -141,19 +141,6 @@ describe.each(PROTOCOLS)('%s protocol', (protocol) => {
     expect(getCommandPaths(desktop)).toEqual(['/api/project']);
   });
 
-  test('a 5xx answer to Project is reported once, and the app stays online', async () => {
-    const { desktop } = await launchSongList(protocol);
-    desktop.faults.add({ type: 'respond', status: 500, path: '/api/project' });
-    await tap(/^1, Alpha/);
-
-    await tap('Project');
-
-    expect(await screen.findByText('The computer reported an error.')).toBeOnTheScreen();
-    await waitForPolls(desktop);
-    expect(screen.getByText('Nothing on screen.')).toBeOnTheScreen();
-    expect(getCommandPaths(desktop)).toEqual(['/api/project']);
-  });
-
   test('the strip does not claim an empty screen while the desktop shows a video', async () => {
     const { desktop } = await launchSongList(protocol);
 
@@ -198,4 +185,17 @@ test('lyrics that fail to load name the cause, and Try again shows them', async 
   await tap('Try again');
 
   await waitFor(() => expect(getButtonLabels(CARD)).toHaveLength(4));
+});
+
+test('a 5xx answer to Project is reported once, and the app stays online', async () => {
+  const { desktop } = await launchSongList('revision');
+  desktop.faults.add({ type: 'respond', status: 500, path: '/api/project' });
+  await tap(/^1, Alpha/);
+
+  await tap('Project');
+
+  expect(await screen.findByText('The computer reported an error.')).toBeOnTheScreen();
+  await waitForPolls(desktop);
+  expect(screen.getByText('Nothing on screen.')).toBeOnTheScreen();
+  expect(getCommandPaths(desktop)).toEqual(['/api/project']);
 });

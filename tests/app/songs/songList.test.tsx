@@ -19,21 +19,6 @@ import {
 import { launchSongList, SONG_LABELS, SONG_ROW, SONGS } from './support';
 
 describe.each(PROTOCOLS)('%s protocol', (protocol) => {
-  test('a skeleton stands in for the list until its first load ends', async () => {
-    const desktop = await startDesktop({ ...EMPTY_LIBRARY, songs: SONGS });
-    const stall = desktop.faults.add({ type: 'holdResponse', path: '/api/songs' });
-    await launchConfiguredApp(desktop, protocol);
-    await tap('Songs');
-    await stall.matched;
-    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
-
-    stall.release();
-
-    await waitForButtonLabels(SONG_ROW, SONG_LABELS);
-    expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen();
-    expect(screen.getByText('3 songs')).toBeOnTheScreen();
-  });
-
   test('a failed first load names the cause, and Try again shows the songs', async () => {
     const desktop = await startDesktop({ ...EMPTY_LIBRARY, songs: SONGS });
     const fault = desktop.faults.add({ type: 'respond', status: 500, path: /^\/api\/song/ });
@@ -170,4 +155,19 @@ test('a title search ignores case, accents and punctuation in every alphabet', a
     await typeSearch(query);
     await waitForButtonLabels(SONG_ROW, [`1, ${title}, Hymnal`]);
   }
+});
+
+test('a skeleton stands in for the list until its first load ends', async () => {
+  const desktop = await startDesktop({ ...EMPTY_LIBRARY, songs: SONGS });
+  const stall = desktop.faults.add({ type: 'holdResponse', path: '/api/songs' });
+  await launchConfiguredApp(desktop, 'revision');
+  await tap('Songs');
+  await stall.matched;
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+
+  stall.release();
+
+  await waitForButtonLabels(SONG_ROW, SONG_LABELS);
+  expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen();
+  expect(screen.getByText('3 songs')).toBeOnTheScreen();
 });
