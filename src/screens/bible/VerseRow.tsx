@@ -57,7 +57,7 @@ export function VerseRow(props: VerseRowProps): ReactElement {
             {state !== 'idle' && (
               <Icon
                 name={isLive ? 'access-point' : 'timer-sand'}
-                size={16}
+                size={14}
                 color={isLive ? 'projectionIndicator' : 'warningIndicator'}
               />
             )}
