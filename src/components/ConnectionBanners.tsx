@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useConnectionStore, useStatusStore } from '../hooks/stores';
 import { useIsOnline } from '../hooks/useConnection';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useRouteNavigation } from '../hooks/useRouteNavigation';
 import { commonStyles } from '../theme/layout';
 import type { FailureKind } from '../types/failure';
@@ -10,10 +11,14 @@ import { ActionButton } from './ActionButton';
 import { IconButton } from './IconButton';
 import { MessageBanner } from './MessageBanner';
 
-function OfflineBanner({ failure }: { failure: FailureKind }): ReactElement {
+interface OfflineBannerProps {
+  failure: FailureKind;
+  onReconnect: () => void;
+}
+
+function OfflineBanner({ failure, onReconnect }: OfflineBannerProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRouteNavigation();
-  const reconnect = useConnectionStore((store) => store.reconnect);
   const isReconnecting = useConnectionStore((store) => store.isManualReconnect);
   const isSilent = failure === 'unreachable' || failure === 'timeout';
   return (
@@ -27,7 +32,11 @@ function OfflineBanner({ failure }: { failure: FailureKind }): ReactElement {
         onPress: () => navigation.navigate('ConnectionHelp', { address: null }, { pop: true }),
       }}
     >
-      <ActionButton label={t('connection.reconnect')} isBusy={isReconnecting} onPress={reconnect} />
+      <ActionButton
+        label={t('connection.reconnect')}
+        isBusy={isReconnecting}
+        onPress={onReconnect}
+      />
     </MessageBanner>
   );
 }
@@ -49,16 +58,27 @@ function VersionBanner({ version }: { version: string }): ReactElement {
 
 export function ConnectionBanners(): ReactElement | null {
   const isOnline = useIsOnline();
-  const failure = useConnectionStore((store) => store.failure);
+  const reconnect = useConnectionStore((store) => store.reconnect);
+  // The banner outlasts a double tap on Reconnect, because a command moves into its position.
+  const { isGuarding, startGuard } = useDoubleTapGuard();
+  const failure = useConnectionStore(
+    (store) => store.failure ?? (isGuarding ? 'unreachable' : null),
+  );
   const unsupportedVersion = useStatusStore(({ status, isVersionWarningDismissed }) =>
     isOnline && !isVersionWarningDismissed && status?.isVersionSupported === false
       ? status.version
       : null,
   );
   if (!failure && unsupportedVersion === null) return null;
+
+  function handleReconnect(): void {
+    startGuard();
+    reconnect();
+  }
+
   return (
     <View style={commonStyles.toolbar}>
-      {failure && <OfflineBanner failure={failure} />}
+      {failure && <OfflineBanner failure={failure} onReconnect={handleReconnect} />}
       {unsupportedVersion !== null && <VersionBanner version={unsupportedVersion} />}
     </View>
   );

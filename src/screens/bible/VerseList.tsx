@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useScrollTarget } from '../../hooks/useScrollTarget';
 import { spacing } from '../../theme/layout';
 import type { Verse } from '../../types/bible';
@@ -29,6 +30,13 @@ export function VerseList({ params, bookName, verses }: VerseListProps): ReactEl
   const targetIndex = verses.findIndex(({ verse }) => verse === params.verse);
   const { listProps } = useScrollTarget<Verse>(targetIndex, params);
   const isSelected = ({ verse }: Verse): boolean => !!selection && isVerseInRange(verse, selection);
+  const { isGuarding, startGuard } = useDoubleTapGuard();
+
+  function closeRangeBar(): void {
+    setSelection(undefined);
+    startGuard();
+  }
+
   return (
     <>
       <FlashList
@@ -41,6 +49,7 @@ export function VerseList({ params, bookName, verses }: VerseListProps): ReactEl
             bookName={bookName}
             verse={item}
             isSelected={isSelected(item)}
+            isDisabled={isGuarding}
             onStartSelection={() => setSelection(startSelection(item.verse))}
             onExtendSelection={
               selection && (() => setSelection(extendSelection(selection, item.verse)))
@@ -57,7 +66,7 @@ export function VerseList({ params, bookName, verses }: VerseListProps): ReactEl
         <RangeBar
           item={createBibleRef(bookName, { ...params, ...selection })}
           verseCount={verses.filter(isSelected).length}
-          onClose={() => setSelection(undefined)}
+          onClose={closeRangeBar}
         />
       )}
     </>

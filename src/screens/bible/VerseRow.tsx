@@ -18,6 +18,7 @@ interface VerseRowProps {
   bookName: string;
   verse: Verse;
   isSelected: boolean;
+  isDisabled: boolean;
   onStartSelection: () => void;
   /** Defined while a range is being selected. A tap then does not project. */
   onExtendSelection: (() => void) | undefined;
@@ -28,9 +29,8 @@ export function VerseRow(props: VerseRowProps): ReactElement {
   const { chapterRef, bookName, isSelected, onStartSelection, onExtendSelection } = props;
   const { verse, text } = props.verse;
   const state = useVerseState(chapterRef, verse);
-  const projectVerse = useProjectItem(
-    createBibleRef(bookName, { ...chapterRef, fromVerse: verse, toVerse: verse }),
-  );
+  const verseRef = createBibleRef(bookName, { ...chapterRef, fromVerse: verse, toVerse: verse });
+  const projectVerse = useProjectItem(props.isDisabled ? null : verseRef);
   const isLive = state === 'live';
   return (
     <TapTarget

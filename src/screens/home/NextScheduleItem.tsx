@@ -7,6 +7,7 @@ import { KindIcon } from '../../components/KindIcon';
 import { RowText } from '../../components/RowText';
 import { stateSurfaces } from '../../components/StateBadge';
 import { useScheduleStore } from '../../hooks/stores';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useScheduleRow } from '../../hooks/useScheduleRow';
 import { commonStyles, spacing } from '../../theme/layout';
 import type { ScheduleItem } from '../../types/schedule';
@@ -15,6 +16,13 @@ import { findNextScheduleItem } from '../../utils/scheduleCursor';
 function NextItemPanel({ item }: { item: ScheduleItem }): ReactElement {
   const { t } = useTranslation();
   const { state, detail, projectRow } = useScheduleRow(item);
+  const { isGuarding, startGuard } = useDoubleTapGuard();
+
+  function projectNextItem(): void {
+    startGuard();
+    projectRow?.();
+  }
+
   return (
     <View style={[commonStyles.panel, styles.panel, stateSurfaces[state]]}>
       <View style={styles.item}>
@@ -26,7 +34,7 @@ function NextItemPanel({ item }: { item: ScheduleItem }): ReactElement {
         accessibilityLabel={t('common.projectItem', { title: item.title })}
         icon="play"
         isBusy={state === 'pending' || state === 'waiting'}
-        onPress={projectRow}
+        onPress={projectRow && !isGuarding ? projectNextItem : undefined}
       />
     </View>
   );
