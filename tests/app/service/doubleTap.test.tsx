@@ -4,21 +4,22 @@ import { expectProjected } from '../../support/projectorState';
 import { launchWithSmallLibrary } from '../../support/smallLibrary';
 import { findButton, longPress, tap, typeSearch } from '../../support/userActions';
 
+const realSetTimeout = globalThis.setTimeout;
+
 /** Holds the guard's timer until the returned function is called, however slow the machine is. */
 function holdGuardTimer() {
-  const realSetTimeout = globalThis.setTimeout;
   const callbacks = [];
-  jest
-    .spyOn(globalThis, 'setTimeout')
-    .mockImplementation((callback, delayMs, ...parameters) =>
-      delayMs === GUARD_DURATION_MS
-        ? void callbacks.push(callback)
-        : realSetTimeout(callback, delayMs, ...parameters),
-    );
+  // Not a Jest mock, which Testing Library would take for fake timers.
+  globalThis.setTimeout = (callback, delayMs, ...parameters) =>
+    delayMs === GUARD_DURATION_MS
+      ? void callbacks.push(callback)
+      : realSetTimeout(callback, delayMs, ...parameters);
   return () => act(() => callbacks.forEach((callback) => callback()));
 }
 
-afterEach(() => jest.mocked(globalThis.setTimeout).mockRestore());
+afterEach(() => {
+  globalThis.setTimeout = realSetTimeout;
+});
 
 test('a double tap on Up next cannot project the row after it', async () => {
   const endGuard = holdGuardTimer();
