@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ScheduleItem } from '../types/schedule';
-import { matchesLiveItem } from '../utils/scheduleCursor';
+import { findLiveScheduleItem, matchesLiveItem } from '../utils/scheduleCursor';
 import { useProjectionStore, useScheduleStore, useStatusStore } from './stores';
 import { useIsAvailable, useIsOnline } from './useConnection';
 import { useLibraryList } from './useLibraryList';
@@ -10,9 +10,14 @@ import { useSong, useSongbookNames } from './useSongs';
 function useScheduleItemState(item: ScheduleItem): ItemState {
   const isOnline = useIsOnline();
   const isAwaitingApproval = useIsAwaitingApproval();
-  const isCursor = useScheduleStore((store) => store.cursorItemId === item.id);
-  const isLive = useStatusStore(({ status }) =>
-    isOnline && isCursor && status?.current ? matchesLiveItem(item, status.current) : false,
+  const liveItem = useStatusStore(({ status }) =>
+    isOnline && status?.current && matchesLiveItem(item, status.current) ? status.current : null,
+  );
+  // Not always the cursor row: an announcement moves the cursor, and the item under it stays live.
+  const isLive = useScheduleStore(
+    ({ schedule, cursorItemId }) =>
+      liveItem !== null &&
+      findLiveScheduleItem(schedule?.items ?? [], liveItem, cursorItemId)?.id === item.id,
   );
   const isPending = useProjectionStore(
     ({ pendingCommand }) =>

@@ -26,7 +26,9 @@ export function RemoteNavigator(): ReactElement {
         // An edge swipe belongs to the system's back gesture.
         swipeEdgeWidth: 0,
         // A row's swipe activates at 10 px, so it wins over closing the drawer.
-        configureGestureHandler: (gesture) => gesture.activeOffsetX([-30, 30]),
+        // The default vertical tolerance of 5 px would fail most swipes before they reach 30 px.
+        configureGestureHandler: (gesture) =>
+          gesture.activeOffsetX([-30, 30]).failOffsetY([-30, 30]),
       }}
     >
       <Drawer.Screen name="Screens" component={ScreenStack} />

@@ -1,32 +1,32 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { commonStyles, sizes } from '../../theme/layout';
 
 interface DragHandleProps {
   /** Undefined disables the handle. */
-  onStartDrag: (() => void) | undefined;
+  onTouch: (() => void) | undefined;
 }
 
 /** Hidden from screen readers, which use the row's Move up and Move down actions. */
-export function DragHandle({ onStartDrag }: DragHandleProps): ReactElement {
+export function DragHandle({ onTouch }: DragHandleProps): ReactElement {
   return (
-    <Pressable
+    <View
       aria-hidden
       testID="drag-handle"
-      disabled={!onStartDrag}
-      onPressIn={onStartDrag}
+      onStartShouldSetResponder={() => onTouch !== undefined}
+      onResponderGrant={onTouch}
       style={[commonStyles.centered, styles.handle]}
     >
       <Icon
         name="drag-horizontal-variant"
-        color={onStartDrag ? 'secondaryForeground' : 'disabledForeground'}
+        color={onTouch ? 'secondaryForeground' : 'disabledForeground'}
       />
-    </Pressable>
+    </View>
   );
 }
 
-// `touchAction` makes a touch that starts on the handle drag the row instead of scrolling the list.
+// `touchAction` keeps a browser from scrolling; on a phone the list's `dragHitSlop` does that.
 const handleStyle = {
   width: sizes.touchTarget,
   alignSelf: 'stretch',

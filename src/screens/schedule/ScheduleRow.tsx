@@ -1,17 +1,17 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { GroupHeading } from '../../components/GroupHeading';
 import { KindIcon } from '../../components/KindIcon';
-import { RowText } from '../../components/ListRow';
-import { describeItem, StateBadge, stateSurfaces } from '../../components/StateBadge';
+import { RowText } from '../../components/RowText';
+import { describeItem, stateSurfaces } from '../../components/StateBadge';
 import { TapTarget } from '../../components/TapTarget';
 import { useScheduleStore, useStatusStore } from '../../hooks/stores';
 import { useIsAvailable } from '../../hooks/useConnection';
 import { useScheduleRow } from '../../hooks/useScheduleRow';
 import { colors } from '../../theme/colors';
 import { commonStyles, radii, sizes, spacing } from '../../theme/layout';
-import type { StepDirection } from '../../types/projection';
 import type { ScheduleItem } from '../../types/schedule';
 import { DragHandle } from './DragHandle';
 import { SwipeToRemove } from './SwipeToRemove';
@@ -19,17 +19,17 @@ import { SwipeToRemove } from './SwipeToRemove';
 interface ScheduleRowProps {
   item: ScheduleItem;
   isDragged: boolean;
-  onStartDrag: () => void;
-  onMove: (direction: StepDirection) => void;
+  onTouchHandle: () => void;
+  onSwipeOpen: (row: SwipeableMethods | null) => void;
+  /** Undefined for the first row. */
+  onMoveUp: (() => void) | undefined;
+  /** Undefined for the last row. */
+  onMoveDown: (() => void) | undefined;
 }
 
-export function ScheduleRow({
-  item,
-  isDragged,
-  onStartDrag,
-  onMove,
-}: ScheduleRowProps): ReactElement {
+export function ScheduleRow(props: ScheduleRowProps): ReactElement {
   const { t } = useTranslation();
+  const { item, isDragged, onTouchHandle, onSwipeOpen, onMoveUp, onMoveDown } = props;
   const { state, detail, projectRow } = useScheduleRow(item);
   const removeItem = useScheduleStore((store) => store.removeItem);
   const isRemoving = useScheduleStore((store) => store.removingItemIds.includes(item.id));
@@ -38,15 +38,19 @@ export function ScheduleRow({
   // Offline the handle stays, disabled, so that the row keeps its layout.
   const hasHandle = useStatusStore((store) => store.status?.capabilities.canReorderItems ?? false);
   const removeRow = canRemove ? () => void removeItem(item.id) : undefined;
+  const [isSwiped, setIsSwiped] = useState(false);
+  const swipeProps = {
+    title: item.title,
+    isOpen: isSwiped,
+    onOpenChange: setIsSwiped,
+    onOpen: onSwipeOpen,
+    onRemove: removeRow,
+  };
 
   const actions = [
     { name: 'remove', label: t('schedule.remove'), run: removeRow },
-    { name: 'moveUp', label: t('schedule.moveUp'), run: canReorder ? () => onMove(-1) : undefined },
-    {
-      name: 'moveDown',
-      label: t('schedule.moveDown'),
-      run: canReorder ? () => onMove(1) : undefined,
-    },
+    { name: 'moveUp', label: t('schedule.moveUp'), run: canReorder ? onMoveUp : undefined },
+    { name: 'moveDown', label: t('schedule.moveDown'), run: canReorder ? onMoveDown : undefined },
   ].filter((action) => action.run);
   const actionProps: AccessibilityProps = {
     accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
@@ -56,7 +60,7 @@ export function ScheduleRow({
 
   if (item.kind === 'heading') {
     return (
-      <SwipeToRemove title={item.title} onRemove={removeRow}>
+      <SwipeToRemove {...swipeProps}>
         <View
           accessible
           role="heading"
@@ -73,19 +77,24 @@ export function ScheduleRow({
   const inertDetail = item.isProjectable ? detail : `${detail} · ${t('schedule.computerOnly')}`;
   const rowDetail = isRemoving ? t('schedule.removing') : inertDetail;
   return (
-    <SwipeToRemove title={item.title} onRemove={removeRow}>
+    <SwipeToRemove {...swipeProps}>
       <View style={[styles.row, stateSurfaces[state], isDragged && styles.draggedRow]}>
         <TapTarget
           accessibilityLabel={describeItem(t, [item.title, rowDetail], state)}
           {...actionProps}
-          onPress={isRemoving ? undefined : projectRow}
+          // Neither a swipe nor the tap that closes the row may project it.
+          onPress={isRemoving || isSwiped ? undefined : projectRow}
           style={[commonStyles.row, styles.target, hasHandle && styles.targetBesideHandle]}
         >
           <KindIcon kind={item.kind} unsupportedType={item.unsupportedType} />
-          <RowText title={item.title} detail={rowDetail} isMuted={!projectRow || isRemoving} />
-          <StateBadge state={state} />
+          <RowText
+            state={state}
+            title={item.title}
+            detail={rowDetail}
+            isMuted={!projectRow || isRemoving}
+          />
         </TapTarget>
-        {hasHandle && <DragHandle onStartDrag={canReorder ? onStartDrag : undefined} />}
+        {hasHandle && <DragHandle onTouch={canReorder ? onTouchHandle : undefined} />}
       </View>
     </SwipeToRemove>
   );

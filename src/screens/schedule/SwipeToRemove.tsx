@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable, {
@@ -13,16 +13,26 @@ import { maxFontScale } from '../../theme/typography';
 
 interface SwipeToRemoveProps {
   title: string;
+  /** True from the start of a swipe until the row has closed again. */
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
   /** Undefined disables the swipe. */
   onRemove: (() => void) | undefined;
+  onOpen: (row: SwipeableMethods | null) => void;
   children: ReactNode;
 }
 
 /** A swipe only reveals the button, so a swipe that was meant to close the drawer loses no row. */
-export function SwipeToRemove({ title, onRemove, children }: SwipeToRemoveProps): ReactElement {
+export function SwipeToRemove(props: SwipeToRemoveProps): ReactElement {
   const { t } = useTranslation();
+  const { title, isOpen, onRemove, onOpen, onOpenChange, children } = props;
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isOpen, setIsOpen] = useState(false);
+  // Stable callbacks keep the swipeable's gestures and its ref's identity between renders.
+  const handleOpen = useCallback(() => {
+    onOpenChange(true);
+    onOpen(swipeableRef.current);
+  }, [onOpen, onOpenChange]);
+  const handleClose = useCallback(() => onOpenChange(false), [onOpenChange]);
 
   function removeRow(): void {
     swipeableRef.current?.close();
@@ -56,8 +66,9 @@ export function SwipeToRemove({ title, onRemove, children }: SwipeToRemoveProps)
       enabled={onRemove !== undefined || isOpen}
       overshootRight={false}
       renderRightActions={renderRemoveButton}
-      onSwipeableWillOpen={() => setIsOpen(true)}
-      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableOpenStartDrag={handleOpen}
+      onSwipeableWillOpen={handleOpen}
+      onSwipeableClose={handleClose}
       containerStyle={styles.container}
     >
       {children}
