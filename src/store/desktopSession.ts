@@ -58,7 +58,11 @@ export function openDesktopSession(options: DesktopSessionOptions): DesktopSessi
   const connectionStore = createConnectionStore(createClient, timing);
   const statusStore = createStatusStore();
   const scheduleStore = createScheduleStore(context);
-  const projectionStore = createProjectionStore(context, scheduleStore.getState().moveCursor);
+  const projectionStore = createProjectionStore(
+    context,
+    () => statusStore.getState().status?.current ?? null,
+    scheduleStore.getState().moveCursor,
+  );
   const library = createLibrary(context, connectionStore.getState().reportRequestFailure);
   const session: DesktopSession = {
     connectionStore,
@@ -126,6 +130,7 @@ export function openDesktopSession(options: DesktopSessionOptions): DesktopSessi
 
   function handleOffline(): void {
     offlineGuard.recordSuspension();
+    statusStore.getState().markStatusStale();
     projectionStore.getState().abandonPendingCommand();
     session.lyricsStore.getState().cancelDownload();
     // Queries are disabled now; being stale makes them refetch on reconnection.

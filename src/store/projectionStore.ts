@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { rejectOnAbort } from '../services/desktop/cancellation';
 import type { DesktopClient } from '../services/desktop/DesktopClient';
-import type { ProjectedItemRef, StepDirection } from '../types/projection';
+import type { LiveItem, ProjectedItemRef, StepDirection } from '../types/projection';
 import type { ScheduleItem } from '../types/schedule';
 import { isSamePosition } from '../utils/projectedItem';
 import type { SessionContext } from './SessionContext';
@@ -24,11 +24,19 @@ export interface ProjectionStore {
   abandonPendingCommand: () => void;
 }
 
+/** A slide step is relative, so it needs the step or the select in the live deck before it. */
+function isStepOrigin(command: ScreenCommand, liveItem: LiveItem | null): boolean {
+  if (command.type !== 'projectItem') return command.type === 'stepSlide';
+  return command.item.kind === 'presentation' && command.item.refId === liveItem?.refId;
+}
+
 export function createProjectionStore(
   context: SessionContext,
+  getLiveItem: () => LiveItem | null,
   onScheduleItemProjected: (itemId: string) => void,
 ): StoreApi<ProjectionStore> {
   let abortController = new AbortController();
+  let lastItemCommand = Promise.resolve();
 
   return createStore<ProjectionStore>((set, get) => {
     function abortUnsentSteps(): void {
@@ -40,10 +48,10 @@ export function createProjectionStore(
       command: ScreenCommand,
       sendCommand: (client: DesktopClient, signal: AbortSignal) => Promise<void>,
     ): Promise<void> {
-      // Slide steps are relative, so each one needs the steps before it.
-      const isAnotherStep =
-        command.type === 'stepSlide' && get().pendingCommand?.type === 'stepSlide';
-      if (get().pendingCommand && !isAnotherStep) abortUnsentSteps();
+      const pending = get().pendingCommand;
+      const isKept =
+        pending && command.type === 'stepSlide' && isStepOrigin(pending, getLiveItem());
+      if (pending && !isKept) abortUnsentSteps();
       const { signal } = abortController;
       try {
         const confirmation = sendCommand(context.getOnlineClient(), signal);
@@ -67,9 +75,10 @@ export function createProjectionStore(
       async projectItem(item) {
         const pending = get().pendingCommand;
         if (pending?.type === 'projectItem' && isSamePosition(pending.item, item)) return;
-        return runCommand({ type: 'projectItem', item }, (client, signal) =>
+        lastItemCommand = runCommand({ type: 'projectItem', item }, (client, signal) =>
           client.projectItem(item, signal),
         );
+        return lastItemCommand;
       },
       async projectScheduleItem(item) {
         const pending = get().pendingCommand;
@@ -83,9 +92,11 @@ export function createProjectionStore(
         );
       },
       stepSlide(direction) {
-        return runCommand({ type: 'stepSlide' }, (client, signal) =>
-          client.stepSlide(direction, signal),
-        );
+        return runCommand({ type: 'stepSlide' }, async (client, signal) => {
+          // It has settled or is aborted, unless this step starts from it.
+          await lastItemCommand;
+          await client.stepSlide(direction, signal);
+        });
       },
       clearScreen() {
         return runCommand({ type: 'clearScreen' }, (client) => client.clearScreen());

@@ -42,10 +42,13 @@ export function createScheduleSync(stores: SyncedStores): ScheduleSync {
 /** Keeps the schedule cursor on the live row, whoever projected it. */
 export function trackLiveScheduleItem(stores: SyncedStores): void {
   const { statusStore, projectionStore, scheduleStore } = stores;
+  /** The live item changed while the shown schedule was outdated, so its row may be missing. */
+  let isAwaitingSchedule = false;
 
   function moveCursorToLiveItem(): void {
-    const liveItem = statusStore.getState().status?.current;
+    const { current: liveItem, scheduleRevision } = statusStore.getState().status ?? {};
     const { schedule, cursorItemId, moveCursor } = scheduleStore.getState();
+    isAwaitingSchedule = schedule?.revision !== scheduleRevision;
     if (!liveItem || !schedule) return;
     // The live state can arrive before the command resolves; the tapped row wins among duplicates.
     const command = projectionStore.getState().pendingCommand;
@@ -57,8 +60,8 @@ export function trackLiveScheduleItem(stores: SyncedStores): void {
   statusStore.subscribe(({ status }, previous) => {
     if (status?.current !== previous.status?.current) moveCursorToLiveItem();
   });
-  // Only the first load: a live song that is then added at the end must not skip the whole order.
+  // Not on every load: a live song that is then added at the end must not skip the whole order.
   scheduleStore.subscribe(({ schedule }, previous) => {
-    if (schedule && !previous.schedule) moveCursorToLiveItem();
+    if (isAwaitingSchedule && schedule !== previous.schedule) moveCursorToLiveItem();
   });
 }

@@ -13,6 +13,8 @@ export interface StatusStore {
   projectionHistory: ProjectedItemRef[];
   isVersionWarningDismissed: boolean;
   dismissVersionWarning: () => void;
+  /** The desktop may show other items before the next status, so Restore cannot rely on this one. */
+  markStatusStale: () => void;
   receiveStatus: (status: ServerStatus) => void;
   receiveApprovals: (approvals: PendingApproval[]) => void;
 }
@@ -23,6 +25,8 @@ export function getLiveItemRef(status: ServerStatus | null): ProjectedItemRef | 
 }
 
 export function createStatusStore(): StoreApi<StatusStore> {
+  let isStatusStale = false;
+
   return createStore<StatusStore>((set, get) => ({
     status: null,
     approvals: [],
@@ -33,8 +37,13 @@ export function createStatusStore(): StoreApi<StatusStore> {
     dismissVersionWarning() {
       set({ isVersionWarningDismissed: true });
     },
+    markStatusStale() {
+      isStatusStale = true;
+    },
     receiveStatus(receivedStatus) {
       const { status: previousStatus, projectionHistory } = get();
+      const lastSeenItem = isStatusStale ? null : getLiveItemRef(previousStatus);
+      isStatusStale = false;
       // Unchanged parts keep their identity, so an idle poll renders nothing.
       const status = replaceEqualDeep(previousStatus, receivedStatus);
       if (status === previousStatus) return;
@@ -45,7 +54,7 @@ export function createStatusStore(): StoreApi<StatusStore> {
       const liveItem = getLiveItemRef(status);
       set({
         status,
-        clearedItem: status.current ? null : getLiveItemRef(previousStatus),
+        clearedItem: status.current ? null : lastSeenItem,
         projectionHistory: liveItem ? addToHistory(projectionHistory, liveItem) : projectionHistory,
       });
     },

@@ -39,10 +39,11 @@ function projectPicture(state: DesktopState, { folderPath = '', imagePath }: Row
 /** The output switches at once, so it shows the last live slide until the deck has loaded. */
 function projectDeck(state: DesktopState, { filePath = '' }: RowFields): void {
   state.projector.goLive('PRESENTATION');
-  state.tasks.schedule(state.delays.deckLoadMs, () => {
-    const deck = state.library.findDeck(hashPath(filePath));
-    if (deck) state.decks.open(deck);
-  });
+  const deck = state.library.findDeck(hashPath(filePath));
+  if (!deck) return;
+  state.decks.openSlowly(deck, (finishLoad) =>
+    state.tasks.schedule(state.delays.deckLoadMs, finishLoad),
+  );
 }
 
 /** An item that the desktop cannot find is not an error. */

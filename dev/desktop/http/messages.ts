@@ -24,10 +24,11 @@ export interface DesktopResponse {
 }
 
 export function parseBody(bodyText: string): unknown {
+  if (bodyText === '') return undefined;
   try {
     return JSON.parse(bodyText);
   } catch {
-    return bodyText || undefined;
+    return bodyText;
   }
 }
 

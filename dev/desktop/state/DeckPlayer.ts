@@ -20,6 +20,8 @@ export class DeckPlayer {
   /** Decks that are kept rendering, each with the work that waits for it. */
   private readonly heldDecks = new Map<MockDeck, (() => void)[]>();
 
+  private runningLoad: object | null = null;
+
   constructor(
     private readonly projector: Projector,
     private readonly emit: EmitEvent,
@@ -57,6 +59,13 @@ export class DeckPlayer {
       this.load(deck);
       if (isRefreshed) this.pushSlideIfLive();
     });
+  }
+
+  /** Opening another deck cancels a load that is still running. */
+  openSlowly(deck: MockDeck, runAfterLoad: (finishLoad: () => void) => void): void {
+    const load = {};
+    this.runningLoad = load;
+    runAfterLoad(() => this.runningLoad === load && this.open(deck));
   }
 
   /** No event announces this. */
@@ -111,6 +120,7 @@ export class DeckPlayer {
   private load(deck: MockDeck): void {
     const slideCount = deck.slides.length;
     const isSilent = this.selectedIndex === 0 && this.openDeck?.slides.length === slideCount;
+    this.runningLoad = null;
     this.openDeck = deck;
     this.lastLoadedDeck = deck;
     this.selectedIndex = 0;

@@ -61,9 +61,11 @@ export class RevisionScreen {
   }
 
   clearScreen(): Promise<void> {
-    return this.queue.runImmediately(async (_turn, waitForOvertaken) => {
+    return this.queue.runImmediately(async (turn, waitForOvertaken) => {
       await this.sendCommand('/api/clear');
       if (!(await waitForOvertaken()) || !this.status?.projecting) return;
+      // No request is left on the way, so the waiting commands can be sent.
+      turn.release();
       throw new DesktopError('outcomeUnknown', 'An earlier command arrived after Clear');
     });
   }

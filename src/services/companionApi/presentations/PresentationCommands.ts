@@ -36,6 +36,7 @@ function assertSlideExists(deck: Deck, slideIndex: number): void {
 
 export class PresentationCommands {
   private load: DeckLoad | null = null;
+  private loadCount = 0;
   /** No event announces that a deck was closed, so one that ignored a select is opened again. */
   private unresponsiveDeck: Deck | null = null;
 
@@ -157,6 +158,8 @@ export class PresentationCommands {
     const isDeckLive = state.liveFrame?.liveSlide === 'PRESENTATION';
     const liveDeckId = isDeckLive ? this.findLiveItem()?.refId : undefined;
     const load: DeckLoad = { deckId: deck.id, liveDeckId };
+    const loadNumber = ++this.loadCount;
+    const replacedDeckId = this.load?.deckId;
     const previousDeck = state.openDeck;
     const endLoad = (): void => {
       if (this.load === load) this.load = null;
@@ -169,10 +172,16 @@ export class PresentationCommands {
         item,
         onHeld: endLoad,
       });
+      // The desktop runs one load at a time, so a newer request may have cancelled this one.
+      if (loadNumber !== this.loadCount) return;
       this.load = load;
-      const isLoaded = (): boolean =>
-        state.openDeck !== previousDeck && state.openDeck?.id === deck.id;
-      load.result = screen.waitUntil(turn, isLoaded, {
+      const deckAtAcceptance = state.openDeck;
+      // Another deck ends the load too, unless it is the one that this phone asked for before.
+      const hasEnded = (): boolean =>
+        state.openDeck?.id === deck.id
+          ? state.openDeck !== previousDeck
+          : state.openDeck !== deckAtAcceptance && state.openDeck?.id !== replacedDeckId;
+      load.result = screen.waitUntil(turn, hasEnded, {
         timeoutMs: timing.presentationConfirmationTimeoutMs,
       });
       await load.result;

@@ -1,0 +1,105 @@
+import { advanceTime } from '../../../tests/property/simulation/clock';
+import { createScheduleItem } from '../../utils/projectedItem';
+import { CONFIRMED, startWithLiveItem } from './support';
+
+test('a section tap does not address the song that a late event has yet to report', async () => {
+  const { tap, network, getShown } = await startWithLiveItem('companion', 'song');
+  network.sockets.forEach((socket) => socket.delayEvents(2_500));
+  tap(0, 1);
+  await advanceTime(300);
+  tap(2, 0);
+  await advanceTime(5_000);
+  expect(getShown()).toEqual(['Beta#0', 'Alpha#0', 'Alpha#2']);
+});
+
+test('a section tap after Clear does not address a song that is being added', async () => {
+  const phone = await startWithLiveItem('companion', 'song');
+  void phone.getProjection().clearScreen();
+  await advanceTime(500);
+  phone.network.sockets.forEach((socket) => socket.delayEvents(1_000));
+  void phone.getSchedule().addItem(createScheduleItem(phone.items.song(1)));
+  await advanceTime(300);
+  phone.tap(2);
+  await advanceTime(5_000);
+  expect(phone.getShown()).toEqual(['nothing', 'Alpha#0', 'Alpha#2']);
+});
+
+test('a section tap is not reset by the reload that its row started', async () => {
+  const phone = await startWithLiveItem('companion', 'song', { delays: { songLoadMs: 300 } });
+  void phone.getProjection().projectScheduleItem(phone.getSchedule().schedule.items[0]);
+  await advanceTime(100);
+  phone.tap(2);
+  await advanceTime(2_000);
+  expect(phone.getShown()).toEqual(['Alpha#2']);
+});
+
+test('a tap while the socket is briefly down is sent, and the app stays online', async () => {
+  const { tap, network, notices, getConnection } = await startWithLiveItem('companion', 'song');
+  network.faults.push({ path: '/api/status', requestDelayMs: 1_000 });
+  network.dropSockets();
+  await advanceTime(100);
+  tap(2);
+  await advanceTime(500);
+  expect(notices).toEqual([CONFIRMED]);
+  expect(getConnection().state).toBe('online');
+});
+
+test('a song that is allowed while the socket is briefly down reaches its section', async () => {
+  const { tap, desktop, network, notices, getShown } = await startWithLiveItem('companion', 'song');
+  desktop.access.setApprovalRequired(true);
+  tap(2, 1);
+  await advanceTime(1_000);
+  network.faults.push({ path: '/api/status', requestDelayMs: 1_000 });
+  network.dropSockets();
+  await advanceTime(100);
+  desktop.access.allow();
+  await advanceTime(2_000);
+  expect(getShown()).toEqual(['Beta#0', 'Beta#2']);
+  expect(notices).toEqual([CONFIRMED]);
+});
+
+test('Next steps the live deck while the request for another one is held', async () => {
+  const phone = await startWithLiveItem('companion', 'presentation');
+  phone.desktop.access.setApprovalRequired(true);
+  phone.tap(2, 1);
+  await advanceTime(1_000);
+  void phone.getProjection().stepSlide(1);
+  await advanceTime(200);
+  expect(phone.getShown()).toEqual(['Sermon#1']);
+  expect(phone.session.statusStore.getState().approvals).toMatchObject([{ isSuperseded: true }]);
+});
+
+test('Next during the load of another deck steps that deck', async () => {
+  const phone = await startWithLiveItem('companion', 'presentation', {
+    delays: { deckLoadMs: 3_000 },
+  });
+  phone.tap(0, 1);
+  await advanceTime(1_500);
+  void phone.getProjection().stepSlide(1);
+  await advanceTime(3_000);
+  expect(phone.getShown()).toEqual(['Notices#0', 'Notices#1']);
+});
+
+test("Next does not undo the operator's simultaneous jump to an earlier slide", async () => {
+  const { tap, desktop, getProjection, getShown } = await startWithLiveItem(
+    'companion',
+    'presentation',
+  );
+  tap(3);
+  await advanceTime(200);
+  void getProjection().stepSlide(1);
+  desktop.operator.showSlide('Sermon', 0);
+  await advanceTime(2_000);
+  expect(getShown()).toEqual(['Sermon#3', 'Sermon#0', 'Sermon#1']);
+});
+
+test("a deck that the operator opens during the phone's load is named at once", async () => {
+  const { tap, desktop, getLiveItem } = await startWithLiveItem('companion', 'presentation', {
+    delays: { deckLoadMs: 3_000 },
+  });
+  tap(0, 1);
+  await advanceTime(1_000);
+  desktop.operator.showSlide('Welcome', 1);
+  await advanceTime(200);
+  expect(getLiveItem()).toMatchObject({ title: 'Welcome', slideIndex: 1 });
+});
