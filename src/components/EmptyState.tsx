@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { commonStyles, spacing } from '../theme/layout';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { commonStyles, sizes, spacing } from '../theme/layout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -15,11 +15,14 @@ export interface EmptyStateProps {
 
 /** Draws every empty, error and offline state. */
 export function EmptyState({ icon, title, hint, children, footer }: EmptyStateProps): ReactElement {
+  const hasRoomForIcon = useWindowDimensions().height >= sizes.landscapePhoneHeight;
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      <View style={[commonStyles.panel, commonStyles.centered, styles.iconTile]}>
-        <Icon name={icon} size={36} />
-      </View>
+      {hasRoomForIcon && (
+        <View style={[commonStyles.panel, commonStyles.centered, styles.iconTile]}>
+          <Icon name={icon} size={36} />
+        </View>
+      )}
       {title !== undefined && (
         <AppText variant="subtitle" role="heading" style={styles.text}>
           {title}

@@ -15,5 +15,6 @@ export function useIsWindowNarrow(): boolean {
 
 /** The widest 16:9 image that leaves room for the controls under it in a low window. */
 export function useLargeImageMaxWidth(): number {
-  return Math.max(320, useWindowDimensions().height * 0.7);
+  const { height } = useWindowDimensions();
+  return height * (height < sizes.landscapePhoneHeight ? 0.55 : 0.7);
 }

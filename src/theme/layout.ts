@@ -11,6 +11,7 @@ export const sizes = {
   readableWidth: 720,
   tallWindowHeight: 760,
   narrowWindowWidth: 360,
+  landscapePhoneHeight: 480,
   drawerWidth: 344,
   /** From this window width, the schedule stays open beside the content. */
   permanentDrawerWindowWidth: 900,

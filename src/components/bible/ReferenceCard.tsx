@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useVerses } from '../../hooks/useBible';
 import { useItemState } from '../../hooks/useLiveItem';
 import type { LoadState } from '../../hooks/useLoadState';
+import { useIsWindowNarrow } from '../../hooks/useWindowSize';
 import { commonStyles, radii, spacing } from '../../theme/layout';
 import type { BibleRange, Verse } from '../../types/bible';
 import { createBibleRef, MAX_RANGE_VERSE_COUNT } from '../../utils/bibleRange';
@@ -78,7 +79,10 @@ export function ReferenceCard(props: ReferenceCardProps): ReactElement {
         ) : (
           <KindIcon kind="bible" />
         )}
-        <AppText variant="subtitle" style={commonStyles.fill}>
+        <AppText
+          variant={useIsWindowNarrow() ? 'bodyStrong' : 'subtitle'}
+          style={commonStyles.fill}
+        >
           {itemRef.title}
         </AppText>
         <Icon name="chevron-right" />

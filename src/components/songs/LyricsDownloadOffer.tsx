@@ -53,6 +53,6 @@ export function LyricsDownloadOffer({ query }: { query: string }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  container: { maxWidth: 420, marginTop: spacing.lg },
+  container: { width: '100%', maxWidth: 420, alignSelf: 'center', marginTop: spacing.lg },
   offer: { gap: spacing.md, padding: spacing.md },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import { commonStyles, spacing } from '../../theme/layout';
+import { commonStyles } from '../../theme/layout';
 import { maxFontScale } from '../../theme/typography';
 
 interface ChapterButtonsProps {
@@ -42,7 +42,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginHorizontal: spacing.lg,
-    marginBottom: spacing.sm,
   },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadPlaceholder } from '../../components/LoadPlaceholder';
 import { MissingItemScreen } from '../../components/MissingItemScreen';
@@ -9,6 +10,7 @@ import { useBibleBook, useVerses } from '../../hooks/useBible';
 import { useLibraryList } from '../../hooks/useLibraryList';
 import type { ScreenProps } from '../../hooks/useRouteNavigation';
 import { useContentWidth } from '../../hooks/useWindowLayout';
+import { commonStyles } from '../../theme/layout';
 import { ChapterButtons } from './ChapterButtons';
 import { VerseList } from './VerseList';
 
@@ -50,7 +52,7 @@ export function VerseListScreen({
   );
   return (
     <ScreenFrame header={header}>
-      {!isWide && chapterButtons}
+      {!isWide && <View style={commonStyles.toolbar}>{chapterButtons}</View>}
       {renderContent()}
     </ScreenFrame>
   );

@@ -13,6 +13,8 @@ import { createSlideRef, isSameItem } from '../../utils/projectedItem';
 import { SlideTile } from './SlideTile';
 import { StepperRow } from './StepperRow';
 
+const MIN_STEPPER_WIDTH = 360;
+
 /** The live slide, or the one shown last. Its height is constant, so the grid never moves. */
 export function FeaturedSlide({ presentation }: { presentation: Presentation }): ReactElement {
   const { t } = useTranslation();
@@ -31,8 +33,10 @@ export function FeaturedSlide({ presentation }: { presentation: Presentation }):
   });
   return (
     <View style={[commonStyles.gridHeading, styles.header]}>
-      <View style={[styles.slideColumn, { maxWidth }]}>
-        <SlideTile presentation={presentation} slideIndex={slideIndex} isFeatured />
+      <View style={[styles.slideColumn, { maxWidth: Math.max(maxWidth, MIN_STEPPER_WIDTH) }]}>
+        <View style={[styles.slideColumn, { maxWidth }]}>
+          <SlideTile presentation={presentation} slideIndex={slideIndex} isFeatured />
+        </View>
         <StepperRow
           position={isLive ? position : t('presentations.notLive')}
           onPrevious={isLive ? stepBack : undefined}

@@ -80,7 +80,7 @@ export const songScenes: Scene[] = [
     name: 'song-live',
     async arrange(app) {
       await openSong(app, '120', 'Blessed Assurance');
-      await app.tap('Chorus');
+      await app.tap(app.t('songs.jumpTo', { label: 'Chorus' }));
       await app.waitForLiveItem('Blessed Assurance');
     },
   },
