@@ -1,7 +1,7 @@
 import { type CachedListItems, type CachedListName, itemSchemas } from './cachedListSchemas';
 import { type CachedList, ListCache } from './ListCache';
 
-export type { CachedListItems, CachedListName };
+export type { CachedListItems };
 
 const listCaches: { [Name in CachedListName]: ListCache<CachedListItems[Name]> } = {
   songbooks: new ListCache('songbooks', itemSchemas.songbooks),

@@ -13,7 +13,8 @@ test.each(PROTOCOLS)(
     const desktop = await startDesktop();
     desktop.operator.showVideo('Welcome');
     desktop.operator.showSong('Amazing Grace');
-    const { getCommitCount } = await launchProfiledApp(desktop, protocol, TIMING);
+    let commitCount = 0;
+    await launchProfiledApp(desktop, protocol, TIMING, () => commitCount++);
     await findNowShowing('Amazing Grace');
     await tap('Songs');
 
@@ -21,7 +22,7 @@ test.each(PROTOCOLS)(
     let activityCount = 0;
     await waitFor(() => {
       const previousCount = activityCount;
-      activityCount = getCommitCount() + getWrittenKeys().length;
+      activityCount = commitCount + getWrittenKeys().length;
       if (activityCount !== previousCount) desktop.clearRequests();
       desktop.operator.emitMediaState();
       const polls = desktop.getRequests({ path: '/api/status' });

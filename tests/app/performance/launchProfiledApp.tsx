@@ -13,11 +13,12 @@ export function getWrittenKeys() {
   return jest.mocked(AsyncStorage.setItem).mock.calls.map(([key]) => key);
 }
 
-/** Renders the app with the desktop's address saved, and counts its React commits. */
+/** Renders the app with the desktop's address saved, and calls `onCommit` on each React commit. */
 export async function launchProfiledApp(
   desktop: Pick<MockDesktopServer, 'getHost' | 'getPort'>,
   protocol: Protocol,
   timing: TimingSettings,
+  onCommit = () => {},
 ) {
   const { deviceServices } = createMockDeviceServices();
   await writeConnectionSettings(deviceServices.secureStorage, {
@@ -28,11 +29,9 @@ export async function launchProfiledApp(
     lastConnectedAt: new Date().toISOString(),
     serverName: null,
   });
-  let commitCount = 0;
-  const view = render(
-    <Profiler id="app" onRender={() => commitCount++}>
+  return render(
+    <Profiler id="app" onRender={onCommit}>
       <App deviceServices={deviceServices} timing={timing} />
     </Profiler>,
   );
-  return { view, getCommitCount: () => commitCount };
 }
