@@ -10,6 +10,7 @@ export interface SongEntry {
   title: string;
   /** The folded title without spaces. */
   compactTitle: string;
+  /** In code unit order: natural number order, then unnumbered songs by title. */
   sortKey: string;
 }
 
@@ -33,10 +34,4 @@ export function createSongEntry(song: Song): SongEntry {
     compactTitle: removeSpaces(title),
     sortKey: numberKey === '' ? `1${title}` : `0${paddedNumber}`,
   };
-}
-
-/** Natural number order, then unnumbered songs by title. */
-export function compareSongEntries(first: SongEntry, second: SongEntry): number {
-  if (first.sortKey === second.sortKey) return 0;
-  return first.sortKey < second.sortKey ? -1 : 1;
 }

@@ -1,7 +1,7 @@
 import type { Song } from '../types/song';
 import { foldText, isNumeric } from './foldText';
 import { forEachInSlices } from './forEachInSlices';
-import { compareSongEntries, createSongEntry, getNumberKey, type SongEntry } from './songEntry';
+import { createSongEntry, getNumberKey, type SongEntry } from './songEntry';
 import { narrowTitleSearch, type TitleSearch } from './titleSearch';
 
 export interface SongSearchIndex {
@@ -16,36 +16,42 @@ export interface SongSearchIndex {
 const MAX_QUERY_LENGTH = 500;
 const FREQUENT_INITIAL_SHARE = 0.005;
 
-async function groupByInitial(
+async function groupEntries(
   entries: SongEntry[],
-  field: 'numberKey' | 'compactTitle',
+  getKey: (entry: SongEntry) => string,
 ): Promise<Map<string, SongEntry[]>> {
   const groups = new Map<string, SongEntry[]>();
   await forEachInSlices(entries, (entry) => {
-    const initial = entry[field].charAt(0);
-    const group = groups.get(initial);
+    const key = getKey(entry);
+    const group = groups.get(key);
     if (group) group.push(entry);
-    else groups.set(initial, [entry]);
+    else groups.set(key, [entry]);
   });
   return groups;
 }
 
-export async function buildSongSearchIndex(songs: readonly Song[]): Promise<SongSearchIndex> {
+/** Sorts the distinct keys natively: a comparator in JavaScript would block for much longer. */
+async function createSortedEntries(songs: readonly Song[]): Promise<SongEntry[]> {
   const entries: SongEntry[] = [];
   await forEachInSlices(songs, (song) => entries.push(createSongEntry(song)));
-  entries.sort(compareSongEntries);
+  const groups = await groupEntries(entries, (entry) => entry.sortKey);
+  return [...groups.keys()].sort().flatMap((sortKey) => groups.get(sortKey) ?? []);
+}
+
+export async function buildSongSearchIndex(songs: readonly Song[]): Promise<SongSearchIndex> {
+  const entries = await createSortedEntries(songs);
   const allSongs = { query: '', entries, rankedSongs: entries.map((entry) => entry.song) };
 
   const searchesByInitial = new Map<string, TitleSearch>();
   await forEachInSlices(
-    [...(await groupByInitial(entries, 'compactTitle'))],
+    [...(await groupEntries(entries, (entry) => entry.compactTitle.charAt(0)))],
     ([initial, group]) => {
       if (group.length >= entries.length * FREQUENT_INITIAL_SHARE) {
         searchesByInitial.set(initial, narrowTitleSearch(allSongs, initial));
       }
     },
   );
-  const entriesByNumberInitial = await groupByInitial(entries, 'numberKey');
+  const entriesByNumberInitial = await groupEntries(entries, (entry) => entry.numberKey.charAt(0));
   return { allSongs, entriesByNumberInitial, searchesByInitial, previousSearch: null };
 }
 
