@@ -34,6 +34,18 @@ describe.each(PROTOCOLS)('responses over the %s API', (protocol) => {
     expect(await getOutcome(client.fetchSongs())).toBe('timeout');
   });
 
+  test('gives a large body more time than a small one', async () => {
+    const { desktop, client } = await connect(protocol, {
+      timing: { requestTimeoutMs: SHORT_TIMEOUT_MS },
+    });
+    const large = desktop.faults.add({ type: 'oversized', contentLength: 60e6, ...SONGS_FILTER });
+    const largeOutcome = getOutcome(client.fetchSongs()).then(() => 'large');
+    await large.matched;
+    desktop.faults.add({ type: 'stallBody', path: '/api/pictures' });
+    const smallOutcome = getOutcome(client.fetchPictures()).then(() => 'small');
+    expect(await Promise.race([largeOutcome, smallOutcome])).toBe('small');
+  });
+
   test('follows no redirect', async () => {
     const { desktop, client } = await connect(protocol);
     desktop.faults.add({ type: 'redirect', ...SONGS_FILTER });
@@ -78,10 +90,14 @@ describe.each(PROTOCOLS)('responses over the %s API', (protocol) => {
   test('lets timers run while it validates a large library', async () => {
     const timing = { requestTimeoutMs: 20_000 };
     const { client } = await connect(protocol, { songs: generateSongs(5_000), timing });
+    // Slices are measured in time, so each reading of the clock counts as a millisecond.
+    let nowMs = 0;
+    const clockSpy = jest.spyOn(performance, 'now').mockImplementation(() => ++nowMs);
     const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
     const songs = await client.fetchSongs();
     const yieldCount = setTimeoutSpy.mock.calls.filter(([, delayMs]) => delayMs === 0).length;
     setTimeoutSpy.mockRestore();
+    clockSpy.mockRestore();
     expect(new Set(songs.map(({ id }) => id)).size).toBe(5_000);
     expect(yieldCount).toBeGreaterThanOrEqual(10);
   });

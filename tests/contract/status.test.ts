@@ -1,5 +1,12 @@
 import { PROTOCOLS, connect, createPhone, getOutcome, startDesktop, waitUntil } from './support';
 
+test('a video over the Revision API is live content without a name', async () => {
+  const { desktop, client, getLiveItem } = await connect('revision');
+  desktop.operator.showVideo('Welcome');
+  await client.refreshStatus();
+  expect(getLiveItem()).toMatchObject({ kind: 'unsupported', title: '' });
+});
+
 describe.each(PROTOCOLS)('status over the %s API', (protocol) => {
   test('reports an empty screen and sends no command on connecting', async () => {
     const { getStatus, getCommands } = await connect(protocol);

@@ -34,6 +34,8 @@ export class ScreenOracle {
   private readonly heldRequests = new Set<SentRequest>();
   private arrivedTapIndex = 0;
   private confirmedTapIndex = 0;
+  /** By the title that was on screen: the last change that no pending tap accounts for. */
+  private readonly foreignVersionsByTitle = new Map<string | undefined, number>();
   private foreignChangeVersion = 0;
   private shownPosition = BLANK;
 
@@ -107,16 +109,29 @@ export class ScreenOracle {
     const position = describePosition(screen);
     const hasChanged = position !== this.shownPosition;
     this.shownPosition = position;
-    if (!cause || this.isBeyondRecall(cause)) this.foreignChangeVersion = version;
+    if (!cause || this.isBeyondRecall(cause)) {
+      this.foreignChangeVersion = version;
+      this.foreignVersionsByTitle.set(screen?.title, version);
+    }
     if (!cause || !hasChanged) return;
     const tap = this.tapsByRequest.get(cause);
     if (!tap) return this.report(`${cause.path} changed the screen to ${position}`);
-    if (tap.index < this.confirmedTapIndex && !this.isBeyondRecall(cause)) {
+    const isExcused = this.isBeyondRecall(cause) || this.isLoadUnobservable(tap, cause, screen);
+    if (tap.index < this.confirmedTapIndex && !isExcused) {
       this.report(`${position} replaced a newer, confirmed tap`);
     }
     if (!this.isChosen(tap, cause, screen)) {
       this.report(`${cause.path} showed ${position} instead of ${tap.target}`);
     }
+  }
+
+  /** Events name no cause, and a reopened socket does not say whether a deck is still loading. */
+  private isLoadUnobservable(tap: RecordedTap, cause: SentRequest, screen) {
+    const { desktop, network } = this.simulation;
+    if (desktop.protocol === 'revision' || !PROJECT.test(cause.path)) return false;
+    const wasReopened = network.getRequests({ path: '/ws' }).at(-1).sentAt > cause.sentAt;
+    if (wasReopened && tap.kind !== 'song') return true;
+    return this.foreignVersionsByTitle.get(screen?.title) > cause.knownVersion;
   }
 
   private isChosen(tap: RecordedTap, cause: SentRequest, screen) {

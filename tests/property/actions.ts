@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { POSITION_COUNT } from './simulation/startSimulation';
 
 function createAction<Type extends string, Fields>(weight: number, type: Type, fields?: Fields) {

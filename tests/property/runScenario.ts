@@ -77,7 +77,8 @@ export async function runScenario(protocol: Protocol, { steps, seed, latencyMs, 
   desktop.access.getPendingApprovals().forEach(({ id }) => desktop.access.allow(id));
   for (let round = 0; round < MAX_RECOVERY_ROUND_COUNT; round += 1) {
     await advanceTime(RECOVERY_DURATION_MS, checkNotices);
-    if (pendingTapCount === 0) break;
+    // A deck load that the operator cancelled without an event ends only with its timeout.
+    if (pendingTapCount === 0 && simulation.getLiveItem()?.kind !== 'unsupported') break;
   }
   expect(violations).toEqual([]);
   expect(pendingTapCount).toBe(0);

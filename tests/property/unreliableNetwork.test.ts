@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { scenarioArbitrary } from './actions';
 import { runScenario } from './runScenario';
 import { PROTOCOLS } from './simulation/startSimulation';

@@ -84,6 +84,7 @@ export class DeckPlayer {
 
   /** Goes straight to the slide, without showing the deck's first slide on the way. */
   show(deck: MockDeck, index: number): void {
+    this.runningLoad = null;
     if (this.openDeck !== deck) {
       this.renderedDecks.add(deck);
       this.load(deck);

@@ -98,6 +98,7 @@ export class CompanionSession {
     this.hasMissedEvents = false;
     this.schedule.suspend();
     this.channel.close();
+    this.live.interrupt(createCancellationError());
   }
 
   close(): void {
@@ -114,8 +115,8 @@ export class CompanionSession {
   }
 
   private handleClose(error: DesktopError): void {
-    this.live.interrupt(error);
     if (error.kind === 'cancelled') return;
+    this.live.interrupt(error);
     this.hasMissedEvents = true;
     this.emit({ type: 'channelClosed' });
   }

@@ -17,12 +17,22 @@ function joinRowIds(rows: ScheduleRow[], type: string): string {
   return rows.flatMap((row) => (row.type === type ? [row.id] : [])).join();
 }
 
+/** A frame that stages other content behind the song omits the song's index. */
+function keepSectionIndex(frame: LiveFrame, previous: LiveFrame | null): LiveFrame {
+  const isSameSlide =
+    frame.songTitle === previous?.songTitle && frame.lines.join() === previous.lines.join();
+  if (frame.songSectionIndex !== null || !isSameSlide) return frame;
+  return { ...frame, songSectionIndex: previous.songSectionIndex };
+}
+
 /** What the desktop has pushed, in its own terms. */
 export class DesktopState {
   /** Null until the desktop shows something. Keeps its identity while the content is the same. */
   liveFrame: LiveFrame | null = null;
   /** The deck that finished loading last. */
   openDeck: Deck | null = null;
+  /** A connect burst repeats the last load, so it is no evidence of a new one. */
+  isOpenDeckFromBurst = false;
   /** The selected slide, on screen or not. While a deck loads, its id differs from `openDeck`. */
   slidePosition: SlidePosition | null = null;
   scheduleRows: ScheduleRow[] = [];
@@ -31,13 +41,15 @@ export class DesktopState {
   constructor(private readonly onListChanged: (listName: LibraryListName) => void) {}
 
   applyLiveFrame(payload: string | undefined): void {
-    const frame = payload === undefined ? null : parseJson(payload, liveFrameSchema);
+    const received = payload === undefined ? null : parseJson(payload, liveFrameSchema);
+    const frame = received && keepSectionIndex(received, this.liveFrame);
     if (JSON.stringify(frame) !== JSON.stringify(this.liveFrame)) this.liveFrame = frame;
   }
 
   applyOpenDeck(payload: string): void {
     const [deck = null] = parseJson(payload, deckListSchema).presentations;
     this.openDeck = deck;
+    this.isOpenDeckFromBurst = false;
     // No slide event is sent when the new deck has the index and slide count of the previous one.
     if (deck && deck.id !== this.slidePosition?.id) {
       this.slidePosition = { id: deck.id, index: 0, total: deck.slides.length };
@@ -53,6 +65,7 @@ export class DesktopState {
     this.slidePosition = null;
     if (deckPayload === undefined) this.openDeck = null;
     else this.applyOpenDeck(deckPayload);
+    this.isOpenDeckFromBurst = true;
     if (positionPayload === undefined) return;
     const { index, total } = parseJson(positionPayload, slidePositionSchema);
     // For the reason in applyOpenDeck, such a position may still name the previous deck.

@@ -26,6 +26,8 @@ interface Waiter {
   isSatisfied: LivePredicate;
   resolve: () => void;
   reject: (error: DesktopError) => void;
+  /** The state that a reopened socket delivers can still confirm a command. */
+  outlastsDrop: boolean;
 }
 
 function isVersionSupported(version: string): boolean {
@@ -50,7 +52,7 @@ export class LiveStatus {
     this.response = response;
     this.publishedJson = null;
     return new Promise((resolve, reject) => {
-      this.waiters.add({ isSatisfied: () => true, resolve, reject });
+      this.waiters.add({ isSatisfied: () => true, resolve, reject, outlastsDrop: false });
       this.update();
     });
   }
@@ -69,7 +71,7 @@ export class LiveStatus {
       });
   }
 
-  /** Rejects with `outcomeUnknown` after `timeoutMs`, or when the push channel closes. */
+  /** Rejects with `outcomeUnknown` after `timeoutMs`, or when the client is suspended. */
   waitUntil(isSatisfied: LivePredicate, timeoutMs: number): Promise<void> {
     const description = 'The confirmation';
     return this.options.scope.run(
@@ -78,7 +80,7 @@ export class LiveStatus {
         new Promise((resolve, reject) => {
           const interrupt = (cause: DesktopError): void =>
             reject(new DesktopError('outcomeUnknown', `${description} was interrupted`, { cause }));
-          const waiter = { isSatisfied, resolve, reject: interrupt };
+          const waiter = { isSatisfied, resolve, reject: interrupt, outlastsDrop: true };
           this.waiters.add(waiter);
           signal.addEventListener('abort', () => this.waiters.delete(waiter));
           this.update();
@@ -90,8 +92,11 @@ export class LiveStatus {
   interrupt(error: DesktopError): void {
     this.updateCount += 1;
     this.stopLookupTimer();
-    this.waiters.forEach(({ reject }) => reject(error));
-    this.waiters.clear();
+    for (const waiter of [...this.waiters]) {
+      if (waiter.outlastsDrop && error.kind !== 'cancelled') continue;
+      this.waiters.delete(waiter);
+      waiter.reject(error);
+    }
   }
 
   private stopLookupTimer(): void {

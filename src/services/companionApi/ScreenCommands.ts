@@ -47,6 +47,8 @@ export class ScreenCommands {
     return this.queue.runImmediately(async (turn, waitForOvertaken) => {
       await postCommand(this.options.http, '/api/clear');
       await waitForOvertaken();
+      // The screen may only seem clear, with the event for a newer item still on the way.
+      await this.options.channel.waitForEvents();
       await this.waitUntil(turn, (current) => current === null, {
         effectTimeoutMs: CLEAR_EFFECT_TIMEOUT_MS,
       });

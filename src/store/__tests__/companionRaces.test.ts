@@ -1,6 +1,6 @@
 import { advanceTime } from '../../../tests/property/simulation/clock';
 import { createScheduleItem } from '../../utils/projectedItem';
-import { CONFIRMED, startWithLiveItem } from './support';
+import { CONFIRMED, startWithLiveItem, UNKNOWN } from './support';
 
 test('a section tap does not address the song that a late event has yet to report', async () => {
   const { tap, network, getShown } = await startWithLiveItem('companion', 'song');
@@ -56,6 +56,41 @@ test('a song that is allowed while the socket is briefly down reaches its sectio
   await advanceTime(2_000);
   expect(getShown()).toEqual(['Beta#0', 'Beta#2']);
   expect(notices).toEqual([CONFIRMED]);
+});
+
+test('a song that loads while the socket drops is confirmed after the reopening', async () => {
+  const { tap, network, notices, getShown } = await startWithLiveItem('companion', 'song', {
+    delays: { songLoadMs: 300 },
+  });
+  tap(2, 1);
+  await advanceTime(150);
+  network.dropSockets();
+  await advanceTime(2_000);
+  expect(getShown()).toEqual(['Beta#0', 'Beta#2']);
+  expect(notices).toEqual([CONFIRMED]);
+});
+
+test('a repeated chorus keeps its index while other content is staged behind it', async () => {
+  const { desktop, network, getLiveItem } = await startWithLiveItem('companion', 'song');
+  network.sockets.forEach((socket) => socket.delayEvents(100));
+  desktop.operator.showSong('Beta', 3);
+  desktop.state.projector.stage('ANNOUNCEMENTS', { title: 'Welcome' });
+  await advanceTime(500);
+  expect(getLiveItem()).toMatchObject({ title: 'Beta', sectionIndex: 3 });
+});
+
+test("a deck's row selects no earlier slide when the socket drops during its reload", async () => {
+  const phone = await startWithLiveItem('companion', 'presentation', {
+    delays: { deckLoadMs: 3_000 },
+  });
+  phone.tap(2);
+  await advanceTime(200);
+  void phone.getProjection().projectScheduleItem(phone.getSchedule().schedule.items[4]);
+  await advanceTime(500);
+  phone.network.dropSockets();
+  await advanceTime(5_000);
+  expect(phone.network.getCommands().at(-1).path).toBe('/api/project');
+  expect(phone.notices).toEqual([CONFIRMED, UNKNOWN]);
 });
 
 test('Next steps the live deck while the request for another one is held', async () => {

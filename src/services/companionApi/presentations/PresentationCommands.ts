@@ -24,8 +24,8 @@ interface PresentationCommandsOptions {
 /** A deck that this phone has asked the desktop to open. */
 interface DeckLoad {
   deckId: string;
-  /** The deck that was already live, and stays on screen until the load ends. */
-  liveDeckId: string | undefined;
+  /** The deck that was open but not live, which the desktop reports until the load ends. */
+  hiddenDeckId: string | undefined;
   result?: Promise<void>;
 }
 
@@ -56,7 +56,7 @@ export class PresentationCommands {
     if (!state.slidePosition) return null;
     const { id: refId, index: slideIndex } = state.slidePosition;
     // The desktop switches to slides before it opens the deck, and reports the previous one.
-    if (this.load && refId !== this.load.deckId && refId !== this.load.liveDeckId) return null;
+    if (refId === this.load?.hiddenDeckId && refId !== this.load.deckId) return null;
     const title =
       state.openDeck?.id === refId ? state.openDeck['file-name'] : library.findRow(refId)?.fileName;
     if (title === undefined) return null;
@@ -156,8 +156,8 @@ export class PresentationCommands {
       return this.load.result;
     }
     const isDeckLive = state.liveFrame?.liveSlide === 'PRESENTATION';
-    const liveDeckId = isDeckLive ? this.findLiveItem()?.refId : undefined;
-    const load: DeckLoad = { deckId: deck.id, liveDeckId };
+    const hiddenDeckId = isDeckLive && this.findLiveItem() ? undefined : state.slidePosition?.id;
+    const load: DeckLoad = { deckId: deck.id, hiddenDeckId };
     const loadNumber = ++this.loadCount;
     const replacedDeckId = this.load?.deckId;
     const previousDeck = state.openDeck;
@@ -175,16 +175,19 @@ export class PresentationCommands {
       // The desktop runs one load at a time, so a newer request may have cancelled this one.
       if (loadNumber !== this.loadCount) return;
       this.load = load;
-      const deckAtAcceptance = state.openDeck;
+      const earlierDeckIds = [state.openDeck?.id, replacedDeckId];
       // Another deck ends the load too, unless it is the one that this phone asked for before.
       const hasEnded = (): boolean =>
         state.openDeck?.id === deck.id
           ? state.openDeck !== previousDeck
-          : state.openDeck !== deckAtAcceptance && state.openDeck?.id !== replacedDeckId;
+          : !earlierDeckIds.includes(state.openDeck?.id);
       load.result = screen.waitUntil(turn, hasEnded, {
         timeoutMs: timing.presentationConfirmationTimeoutMs,
       });
       await load.result;
+      if (previousDeck?.id === deck.id && state.isOpenDeckFromBurst) {
+        throw new DesktopError('outcomeUnknown', `deckId=${deck.id} may still be reloading`);
+      }
     } finally {
       endLoad();
     }
