@@ -9,7 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { presentNotice } from './src/components/NoticeToast';
+import { presentNotice } from './src/hooks/toasts';
 import { AppEnvironmentContext, type AppEnvironment } from './src/hooks/appContexts';
 import { i18n, selectLanguage } from './src/i18n';
 import { SessionRoot } from './src/navigation/SessionRoot';

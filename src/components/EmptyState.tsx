@@ -15,10 +15,10 @@ export interface EmptyStateProps {
 
 /** Draws every empty, error and offline state. */
 export function EmptyState({ icon, title, hint, children, footer }: EmptyStateProps): ReactElement {
-  const hasRoomForIcon = useWindowDimensions().height >= sizes.landscapePhoneHeight;
+  const isIconVisible = useWindowDimensions().height >= sizes.landscapePhoneHeight;
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      {hasRoomForIcon && (
+      {isIconVisible && (
         <View style={[commonStyles.panel, commonStyles.centered, styles.iconTile]}>
           <Icon name={icon} size={36} />
         </View>

@@ -6,7 +6,8 @@ import type { ItemState } from '../hooks/useLiveItem';
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/layout';
 import { RemoteImage } from './RemoteImage';
-import { describeItem, StateBadge, stateSurfaces } from './StateBadge';
+import { describeItem, stateSurfaces } from './itemState';
+import { StateBadge } from './StateBadge';
 import { TapTarget } from './TapTarget';
 
 interface ImageTileProps {
@@ -49,6 +50,6 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radii.control,
     borderWidth: 1,
-    borderColor: colors.pressedOverlay,
+    borderColor: colors.imageOutline,
   },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useProjectionStore, useScheduleStore } from '../hooks/stores';
+import { useScheduleStore } from '../hooks/stores';
 import { useIsAvailable, useIsForbidden } from '../hooks/useConnection';
+import { usePendingItem } from '../hooks/useLiveItem';
 import { useProjectItem } from '../hooks/useProjectItem';
 import { commonStyles, spacing } from '../theme/layout';
 import type { ProjectedItemRef } from '../types/projection';
@@ -53,12 +54,8 @@ export function AddRestrictionNote(): ReactElement | null {
 export function ItemActions({ item, onAction }: ItemActionsProps): ReactElement {
   const { t } = useTranslation();
   const projectItem = useProjectItem(item);
-  const isProjecting = useProjectionStore(
-    ({ pendingCommand }) =>
-      item !== null &&
-      pendingCommand?.type === 'projectItem' &&
-      isSamePosition(pendingCommand.item, item),
-  );
+  const pendingItem = usePendingItem();
+  const isProjecting = item !== null && pendingItem !== null && isSamePosition(pendingItem, item);
 
   function handleProject(): void {
     projectItem?.();

@@ -5,7 +5,7 @@ import { colors } from '../theme/colors';
 import { commonStyles, sizes, spacing } from '../theme/layout';
 import { Icon, type IconName } from './Icon';
 import { RowText, type RowTextProps } from './RowText';
-import { describeItem } from './StateBadge';
+import { describeItem } from './itemState';
 import { TapTarget, type TapTargetProps } from './TapTarget';
 
 interface ListRowProps extends RowTextProps, Partial<Omit<TapTargetProps, 'children' | 'style'>> {

@@ -11,14 +11,14 @@ interface LoadPlaceholderProps {
   shape: SkeletonShape;
 }
 
-/** Stands in for data that is loading, failed to load or needs the connection. */
+/** Shown instead of data that is loading, failed to load or needs the connection. */
 export function LoadPlaceholder({ loadState, shape }: LoadPlaceholderProps): ReactElement {
   const { t } = useTranslation();
-  const { problem } = loadState;
-  const failureText = problem && problem !== 'offline' ? t(`failure.${problem}`) : null;
+  const { loadError } = loadState;
+  const failureText = loadError && loadError !== 'offline' ? t(`failure.${loadError}`) : null;
   useAnnouncement(failureText);
 
-  if (problem === 'offline') {
+  if (loadError === 'offline') {
     return (
       <EmptyState
         icon="lan-disconnect"
@@ -39,13 +39,13 @@ export function LoadPlaceholder({ loadState, shape }: LoadPlaceholderProps): Rea
   );
 }
 
-/** Stands in for a list that loaded and has no items. */
+/** Shown instead of a list that loaded and has no items. */
 export function EmptyListState({
   loadState,
   ...props
 }: EmptyStateProps & { loadState: LoadState<unknown> }): ReactElement {
   const { t } = useTranslation();
-  const isOffline = loadState.problem === 'offline';
+  const isOffline = loadState.loadError === 'offline';
   return (
     <EmptyState {...props}>
       <ActionButton

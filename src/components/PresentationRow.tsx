@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useItemState } from '../hooks/useLiveItem';
+import { useItemStateById } from '../hooks/useLiveItem';
 import { useRouteNavigation } from '../hooks/useRouteNavigation';
 import { useIsWindowNarrow } from '../hooks/useWindowSize';
 import type { Presentation } from '../types/media';
@@ -32,7 +32,7 @@ export function PresentationRow({ presentation }: { presentation: Presentation }
             ? t('presentations.preparing')
             : t('presentations.slideCount', { count: slideCount })
         }
-        state={useItemState((item) => item.kind === 'presentation' && item.refId === id)}
+        state={useItemStateById('presentation', id)}
         onPress={openPresentation}
       />
       <RemoteImage

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Image, type ImageContentFit } from 'expo-image';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDesktopSession } from '../hooks/appContexts';
 import { useConnectionStore } from '../hooks/stores';
 import { useIsOnline } from '../hooks/useConnection';
@@ -27,18 +27,18 @@ type LoadPhase = 'queued' | 'loading' | 'loaded' | 'failed';
 
 function ImageLoader(props: RemoteImageProps): ReactElement {
   const { t } = useTranslation();
-  const { contentFit, hasPriority = false, style, children } = props;
+  const { thumbUrl, imageId, contentFit, hasPriority = false, style, children } = props;
   const { imageLoadLimiter } = useDesktopSession();
   const isOnline = useIsOnline();
   const client = useConnectionStore((store) => store.client);
   const [phase, setPhase] = useState<LoadPhase>('queued');
-  // A loaded image keeps its URL, so that a new URL for the same file downloads nothing.
-  const [thumbUrl, setThumbUrl] = useState(props.thumbUrl);
-  if (thumbUrl !== props.thumbUrl && phase !== 'loaded') setThumbUrl(props.thumbUrl);
-  const source = useMemo(
-    () => (thumbUrl === undefined ? undefined : client?.getImageRequest(thumbUrl)),
-    [client, thumbUrl],
-  );
+  const source = useMemo(() => {
+    const request = thumbUrl === undefined ? undefined : client?.getImageRequest(thumbUrl);
+    // With the id as its cache key, a new URL for the same file downloads nothing.
+    return (
+      request && { ...request, cacheKey: imageId && `${new URL(request.uri).host}/${imageId}` }
+    );
+  }, [client, thumbUrl, imageId]);
   // A covered screen may never finish a load, and would keep the visible one waiting.
   const isFocused = useIsFocused();
   const needsLoad =
@@ -75,7 +75,11 @@ function ImageLoader(props: RemoteImageProps): ReactElement {
             accessible={false}
             onLoad={() => setPhase('loaded')}
             onError={() => setPhase('failed')}
-            style={StyleSheet.absoluteFill}
+            style={
+              contentFit === 'cover' && Platform.OS === 'ios'
+                ? styles.oversampled
+                : StyleSheet.absoluteFill
+            }
           />
         )}
       </View>
@@ -107,5 +111,14 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   image: { pointerEvents: 'none' },
+  // Early resizing fits the image inside its view, so `cover` would enlarge and blur it.
+  oversampled: {
+    position: 'absolute',
+    top: '-50%',
+    left: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{ scale: 0.5 }],
+  },
   retry: { position: 'absolute', right: 0, bottom: 0 },
 });

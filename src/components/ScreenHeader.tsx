@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSettingsStore } from '../hooks/stores';
 import { useRouteNavigation } from '../hooks/useRouteNavigation';
-import { useIsDrawerPermanent } from '../hooks/useWindowLayout';
+import { useIsDrawerPermanent } from '../hooks/useContentWidth';
 import { commonStyles, spacing } from '../theme/layout';
 import { maxFontScale } from '../theme/typography';
 import { AppText } from './AppText';

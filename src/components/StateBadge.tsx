@@ -1,29 +1,11 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ItemState } from '../hooks/useLiveItem';
 import { colors } from '../theme/colors';
 import { commonStyles, radii, spacing } from '../theme/layout';
 import { maxFontScale } from '../theme/typography';
 import { AppText } from './AppText';
-
-/** The outline and fill of a card in each state. */
-export const stateSurfaces: Record<ItemState, ViewStyle> = {
-  idle: {},
-  live: { borderColor: colors.projectionIndicator, backgroundColor: colors.projectionBackground },
-  pending: { borderColor: colors.warningIndicator },
-  waiting: { borderColor: colors.warningIndicator },
-};
-
-/** An accessibility label that ends with the state, so that colour is not the only signal. */
-export function describeItem(
-  t: TFunction,
-  parts: (string | null | undefined)[],
-  state: ItemState,
-): string {
-  return [...parts, state !== 'idle' && t(`itemState.${state}`)].filter(Boolean).join(', ');
-}
 
 export function StateBadge({ state }: { state: ItemState }): ReactElement | null {
   const { t } = useTranslation();
@@ -55,6 +37,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.badge,
   },
   live: { backgroundColor: colors.projectionBadgeBackground },
-  pending: { backgroundColor: colors.songBackground },
+  pending: { backgroundColor: colors.warningBadgeBackground },
   label: { letterSpacing: 0.5 },
 });

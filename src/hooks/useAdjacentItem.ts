@@ -5,6 +5,7 @@ import { createPictureRef, createSlideRef, createSongRef } from '../utils/projec
 import { findAdjacentVerse } from '../utils/verseSelection';
 import { useBibleBook, useVerses } from './useBible';
 import { useLibraryList } from './useLibraryList';
+import { usePresentation } from './usePresentation';
 import { useSong, useSongSections } from './useSongs';
 
 type OptionalItem = ProjectedItemRef | null;
@@ -12,7 +13,7 @@ type OptionalItem = ProjectedItemRef | null;
 function useAdjacentSection(item: OptionalItem, direction: StepDirection): OptionalItem {
   const song = useSong(item?.kind === 'song' ? item.refId : null);
   const sections = useSongSections(song, { isOpened: false }).data;
-  // A title slide has no index, and stands before the first section.
+  // A title slide has no index, and comes before the first section.
   const section = sections?.[(item?.sectionIndex ?? -1) + direction];
   return song && section ? createSongRef(song, section.index) : null;
 }
@@ -48,11 +49,10 @@ function useAdjacentPicture(item: OptionalItem, direction: StepDirection): Optio
 }
 
 function useAdjacentSlide(item: OptionalItem, direction: StepDirection): OptionalItem {
-  const presentations = useLibraryList('presentations').data;
-  if (item?.kind !== 'presentation' || item.slideIndex === null) return null;
-  const presentation = presentations?.find(({ id }) => id === item.refId);
+  const presentation = usePresentation(item?.kind === 'presentation' ? item.refId : null);
+  if (!presentation || !item || item.slideIndex === null) return null;
   const slideIndex = item.slideIndex + direction;
-  const isInRange = presentation && slideIndex >= 0 && slideIndex < presentation.slideCount;
+  const isInRange = slideIndex >= 0 && slideIndex < presentation.slideCount;
   return isInRange ? createSlideRef(presentation, slideIndex) : null;
 }
 

@@ -7,7 +7,7 @@ import { useTranslationStore } from './stores';
 import { useIsOnline } from './useConnection';
 import { useLibraryList } from './useLibraryList';
 import { useItemState, type ItemState } from './useLiveItem';
-import { useLoadProblem, type LoadState } from './useLoadState';
+import { useLoadError, type LoadState } from './useLoadState';
 
 const NO_CHAPTER: BibleChapterRef = { translationId: '', book: '', chapter: 0 };
 
@@ -36,7 +36,7 @@ export function useVerses(chapterRef: BibleChapterRef | null): LoadState<Verse[]
   });
   return {
     data: query.data,
-    problem: useLoadProblem(query),
+    loadError: useLoadError(query),
     reload: async () => void (await query.refetch()),
   };
 }

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import type { Capabilities } from '../types/status';
 import { useConnectionStore, useStatusStore } from './stores';
 
@@ -19,4 +20,13 @@ export function useIsForbidden(capability: keyof Capabilities): boolean {
 export function useIsAvailable(capability: keyof Capabilities): boolean {
   const isOnline = useIsOnline();
   return !useIsForbidden(capability) && isOnline;
+}
+
+export function useConnectionText(): string {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isOffline = useIsOffline();
+  const name = useStatusStore((store) => store.status?.name ?? '');
+  if (isOnline) return t('connection.connectedTo', { name });
+  return t(isOffline ? 'connection.notConnected' : 'connection.connecting');
 }

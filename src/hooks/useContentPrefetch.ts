@@ -53,6 +53,7 @@ function usePreparingPresentationPoll(): void {
 
 /** Loads what a service is likely to need before the operator asks for it. */
 export function useContentPrefetch(): void {
+  useLibraryList('songbooks');
   useSongSearchIndexes();
   useScheduledLyricsPrefetch();
   usePreparingPresentationPoll();

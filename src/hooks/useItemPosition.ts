@@ -4,16 +4,17 @@ import { findPicture } from '../utils/pictureFolders';
 import { parseBibleRefId } from '../utils/bibleRange';
 import { useBibleBook } from './useBible';
 import { useLibraryList } from './useLibraryList';
+import { usePresentation } from './usePresentation';
 import { useSong, useSongSections } from './useSongs';
 
-/** Where `item` stands in its song, folder or presentation, such as "Verse 2 · 2 of 5". */
+/** The position of `item` in its song, folder or presentation, such as "Verse 2 · 2 of 5". */
 export function useItemPosition(item: ProjectedItemRef | null): string {
   const { t } = useTranslation();
   const song = useSong(item?.kind === 'song' ? item.refId : null);
   const sections = useSongSections(song, { isOpened: false }).data;
   const { translation } = useBibleBook(item?.kind === 'bible' ? parseBibleRefId(item.refId) : null);
   const pictures = useLibraryList('pictures').data;
-  const presentations = useLibraryList('presentations').data;
+  const presentation = usePresentation(item?.kind === 'presentation' ? item.refId : null);
 
   function formatPosition(name: string, index: number, total: number): string {
     const position = t('common.position', { position: index + 1, total });
@@ -34,7 +35,7 @@ export function useItemPosition(item: ProjectedItemRef | null): string {
         : '';
     }
     case 'presentation': {
-      const total = presentations?.find(({ id }) => id === item.refId)?.slideCount;
+      const total = presentation?.slideCount;
       if (!total || item.slideIndex === null) return '';
       return t('presentations.slidePosition', { position: item.slideIndex + 1, total });
     }

@@ -20,8 +20,8 @@ function formatCacheAge(t: TFunction, fetchedAtMs: number): string {
 export function useListSubtitle(listName: LibraryListName, summary: string): string | undefined {
   const { t } = useTranslation();
   const { queryClient } = useDesktopSession().library;
-  const { data, problem } = useLibraryList(listName);
+  const { data, loadError } = useLibraryList(listName);
   const queryState = queryClient.getQueryState(getListKey(listName));
   if (!data || !queryState) return undefined;
-  return problem ? formatCacheAge(t, queryState.dataUpdatedAt) : summary;
+  return loadError ? formatCacheAge(t, queryState.dataUpdatedAt) : summary;
 }

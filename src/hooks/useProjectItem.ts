@@ -9,7 +9,7 @@ export function useProjectItem(item: ProjectedItemRef | null): (() => void) | un
   const projectItem = useProjectionStore((store) => store.projectItem);
   if (!isOnline || !item) return undefined;
   return () => {
-    // The next tap is usually Next, which the keyboard crowds.
+    // The next tap is usually Next, and the keyboard would take its space.
     Keyboard.dismiss();
     void projectItem(item);
   };

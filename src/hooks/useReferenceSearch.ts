@@ -21,7 +21,7 @@ export interface ReferenceSearch {
   /** Best first. */
   matches: ReferenceMatch[];
   /** Names the book's last chapter when the typed one is beyond it. */
-  chapterProblem: string | null;
+  chapterErrorMessage: string | null;
 }
 
 function createMatch(
@@ -45,16 +45,16 @@ export function useReferenceSearch(
   const { t } = useTranslation();
   return useMemo(() => {
     const books = translation?.books;
-    if (!books) return { matches: [], chapterProblem: null };
+    if (!books) return { matches: [], chapterErrorMessage: null };
     const matches = findBibleReferences(query, books).flatMap((reference) => {
       const book = books.find(({ id }) => id === reference.bookId);
       return book ? [createMatch(translation.id, book, reference)] : [];
     });
-    const shortBookId = findMissingChapter(query, books)?.bookId;
-    const shortBook = books.find(({ id }) => id === shortBookId);
-    const chapterProblem = shortBook
-      ? t('bible.missingChapter', { book: shortBook.name, count: shortBook.chapterCount })
+    const outOfRangeBookId = findMissingChapter(query, books)?.bookId;
+    const outOfRangeBook = books.find(({ id }) => id === outOfRangeBookId);
+    const chapterErrorMessage = outOfRangeBook
+      ? t('bible.missingChapter', { book: outOfRangeBook.name, count: outOfRangeBook.chapterCount })
       : null;
-    return { matches, chapterProblem };
+    return { matches, chapterErrorMessage };
   }, [query, translation, t]);
 }

@@ -5,7 +5,8 @@ import { useProjectionStore, useScheduleStore, useStatusStore } from './stores';
 import { useIsAvailable, useIsOnline } from './useConnection';
 import { useLibraryList } from './useLibraryList';
 import { useIsAwaitingApproval, type ItemState } from './useLiveItem';
-import { useSong, useSongbookNames } from './useSongs';
+import { usePresentation } from './usePresentation';
+import { useSong, useSongSource } from './useSongs';
 
 function useScheduleItemState(item: ScheduleItem): ItemState {
   const isOnline = useIsOnline();
@@ -30,24 +31,20 @@ function useScheduleItemState(item: ScheduleItem): ItemState {
 
 function useScheduleItemDetail({ kind, refId, unsupportedType }: ScheduleItem): string {
   const { t } = useTranslation();
-  const song = useSong(kind === 'song' ? refId : null);
-  const getSongbookName = useSongbookNames();
+  const songSource = useSongSource(useSong(kind === 'song' ? refId : null));
   const pictures = useLibraryList('pictures').data;
-  const presentations = useLibraryList('presentations').data;
+  const presentation = usePresentation(kind === 'presentation' ? refId : null);
 
   switch (kind) {
     case 'song':
-      return (
-        (song && [getSongbookName(song.songbookId), song.number].join(' ').trim()) ||
-        t('schedule.song')
-      );
+      return songSource || t('schedule.song');
     case 'bible':
       return t('bible.reading');
     case 'picture':
       if (pictures?.some(({ folderId }) => folderId === refId)) return t('pictures.folder');
       return pictures?.find(({ id }) => id === refId)?.folder || t('pictures.picture');
     case 'presentation': {
-      const count = presentations?.find(({ id }) => id === refId)?.slideCount;
+      const count = presentation?.slideCount;
       return count ? t('presentations.slideCount', { count }) : t('presentations.presentation');
     }
     case 'heading':

@@ -7,7 +7,7 @@ import { memoizeByIdentity } from '../utils/memoizeByIdentity';
 import { useLyricsStore } from './stores';
 import { useIsOnline } from './useConnection';
 import { useLibraryList } from './useLibraryList';
-import { useLoadProblem, type LoadState } from './useLoadState';
+import { useLoadError, type LoadState } from './useLoadState';
 
 export const getSongsById = memoizeByIdentity(
   (songs: Song[]) => new Map(songs.map((song) => [song.id, song])),
@@ -28,6 +28,12 @@ export function useSongbookNames(): (songbookId: string) => string {
   };
 }
 
+/** Where a song is printed, such as "Hymnal 12". */
+export function useSongSource(song: Song | undefined): string {
+  const getSongbookName = useSongbookNames();
+  return song ? [getSongbookName(song.songbookId), song.number].join(' ').trim() : '';
+}
+
 /** Fetches the lyrics when the list does not include them; `isOpened` fetches known ones again. */
 export function useSongSections(
   song: Song | undefined,
@@ -46,7 +52,7 @@ export function useSongSections(
   });
   return {
     data: sections,
-    problem: useLoadProblem(query),
+    loadError: useLoadError(query),
     reload: async () => void (await query.refetch()),
   };
 }

@@ -3,19 +3,25 @@ import { isSameItem } from '../utils/projectedItem';
 import { useProjectionStore } from './stores';
 import { useAdjacentItem } from './useAdjacentItem';
 import { useIsAvailable } from './useConnection';
-import { useLiveItem } from './useLiveItem';
+import { useIsAwaitingApproval, useLiveItem, usePendingItem } from './useLiveItem';
+
+function isWithinItem(target: ProjectedItemRef, item: ProjectedItemRef): boolean {
+  // Each verse and picture has an id of its own.
+  const isIdPerPosition = item.kind === 'bible' || item.kind === 'picture';
+  return isIdPerPosition ? target.kind === item.kind : isSameItem(target, item);
+}
 
 /** The live item, or the position in it that is already requested, so that fast taps add up. */
 function useStepOrigin(): ProjectedItemRef | null {
   const liveItem = useLiveItem();
-  const pendingItem = useProjectionStore(({ pendingCommand }) =>
-    pendingCommand?.type === 'projectItem' ? pendingCommand.item : null,
-  );
+  const pendingItem = usePendingItem();
+  const pendingType = useProjectionStore((store) => store.pendingCommand?.type);
+  const isAwaitingApproval = useIsAwaitingApproval();
   if (!liveItem || liveItem.kind === 'unsupported') return null;
-  if (pendingItem?.kind !== liveItem.kind) return liveItem;
-  // Each verse and picture has an id of its own.
-  const isIdPerPosition = liveItem.kind === 'bible' || liveItem.kind === 'picture';
-  return isIdPerPosition || isSameItem(pendingItem, liveItem) ? pendingItem : liveItem;
+  if (pendingItem && isWithinItem(pendingItem, liveItem)) return pendingItem;
+  // A step of an item that is being replaced or cleared would put it back on screen.
+  const isBeingReplaced = pendingType !== undefined && pendingType !== 'stepSlide';
+  return isBeingReplaced && !isAwaitingApproval ? null : liveItem;
 }
 
 /** The handler for Previous or Next; undefined when the live item has no such position. */

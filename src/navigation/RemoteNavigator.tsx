@@ -2,7 +2,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useIsDrawerPermanent } from '../hooks/useWindowLayout';
+import { useIsDrawerPermanent } from '../hooks/useContentWidth';
 import { ScheduleDrawer } from '../screens/schedule/ScheduleDrawer';
 import { colors } from '../theme/colors';
 import { sizes } from '../theme/layout';

@@ -27,6 +27,11 @@ export interface Library {
   getVersesQuery(chapterRef: BibleChapterRef): LibraryQuery<Verse[]>;
   /** Refetches the list and its details, and discards a load that is still running. */
   reloadList(listName: LibraryListName): Promise<void>;
+  /**
+   * Refetches the list for a screen that opens, and returns the function that ends the visit. It
+   * replaces a running load, which may have stalled, unless another open screen shows the list.
+   */
+  beginVisit(listName: LibraryListName): () => void;
   invalidateContent(options: { shouldRefetch: boolean }): void;
 }
 
@@ -65,6 +70,8 @@ export function createLibrary(
     },
   });
 
+  const visitCounts = { songbooks: 0, songs: 0, translations: 0, pictures: 0, presentations: 0 };
+
   return {
     queryClient,
 
@@ -99,6 +106,14 @@ export function createLibrary(
       const queryKey = getListKey(listName);
       await queryClient.cancelQueries({ queryKey });
       await queryClient.invalidateQueries({ queryKey });
+    },
+    beginVisit(listName) {
+      const filters = { queryKey: getListKey(listName), exact: true };
+      void queryClient.invalidateQueries(filters, { cancelRefetch: visitCounts[listName] === 0 });
+      visitCounts[listName] += 1;
+      return () => {
+        visitCounts[listName] -= 1;
+      };
     },
     invalidateContent({ shouldRefetch }) {
       const queryKey = ['content'];

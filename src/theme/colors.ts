@@ -9,6 +9,7 @@ export const colors = {
   projectionBackground: '#1F1315',
   projectionBadgeBackground: '#361B1D',
   warningBackground: '#221B0E',
+  warningBadgeBackground: '#33280F',
   successBackground: '#0F1A13',
   selectionBackground: '#141922',
   songBackground: '#2E2617',
@@ -40,6 +41,7 @@ export const colors = {
 
   // Mid grey, so that a press shows on the white button and on dark ones.
   pressedOverlay: 'rgba(142, 142, 150, 0.28)',
+  imageOutline: 'rgba(142, 142, 150, 0.28)',
   scrim: 'rgba(0, 0, 0, 0.7)',
 } as const;
 

@@ -16,3 +16,8 @@ export function getMovedItemIds(
   itemIds.splice(toIndex, 0, ...itemIds.splice(fromIndex, 1));
   return itemIds;
 }
+
+/** The rows that are counted and numbered: all but the headings. */
+export function getContentItems(items: ScheduleItem[]): ScheduleItem[] {
+  return items.filter((item) => item.kind !== 'heading');
+}

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useVerses } from '../../hooks/useBible';
 import { useItemState } from '../../hooks/useLiveItem';
 import type { LoadState } from '../../hooks/useLoadState';
@@ -16,7 +17,7 @@ import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
 import { ItemActions } from '../ItemActions';
 import { KindIcon } from '../KindIcon';
-import { describeItem, stateSurfaces } from '../StateBadge';
+import { describeItem, stateSurfaces } from '../itemState';
 import { TapTarget } from '../TapTarget';
 
 const LIVE_TILE_COLORS = {
@@ -31,14 +32,14 @@ interface ReferenceCardProps {
 }
 
 /** Why the range cannot be projected, or null when it can. */
-function describeRangeProblem(
+function getRangeErrorMessage(
   t: TFunction,
   { bookName, range }: ReferenceCardProps,
-  { data: verses, problem }: LoadState<Verse[]>,
+  { data: verses, loadError }: LoadState<Verse[]>,
 ): string | null {
   if (!verses) {
-    if (problem === 'offline') return t('common.needsComputer');
-    return problem ? t(`failure.${problem}`) : t('common.loading');
+    if (loadError === 'offline') return t('common.needsComputer');
+    return loadError ? t(`failure.${loadError}`) : t('common.loading');
   }
   const chapter = `${bookName} ${range.chapter}`;
   const lastVerse = verses.at(-1)?.verse ?? 0;
@@ -56,17 +57,18 @@ export function ReferenceCard(props: ReferenceCardProps): ReactElement {
   const { bookName, range, onOpen } = props;
   const verses = useVerses(range);
   const rangeVerses = verses.data?.filter(({ verse }) => isVerseInRange(verse, range)) ?? [];
-  const problem = describeRangeProblem(t, props, verses);
+  const errorMessage = getRangeErrorMessage(t, props, verses);
   // A translation may skip the verse that the typed range starts or ends on.
   const existingRange = {
     ...range,
     fromVerse: rangeVerses[0]?.verse ?? range.fromVerse,
     toVerse: rangeVerses.at(-1)?.verse ?? range.toVerse,
   };
-  const itemRef = createBibleRef(bookName, problem ? range : existingRange);
+  const itemRef = createBibleRef(bookName, errorMessage ? range : existingRange);
+  useAnnouncement(verses.data ? errorMessage : null);
   const state = useItemState((item) => isSameItem(item, itemRef));
 
-  // The buttons stand above the text, so the keyboard does not cover them and loading does not move them.
+  // The buttons come first, so that the keyboard does not cover them and loading does not move them.
   return (
     <View style={[commonStyles.panel, styles.card, stateSurfaces[state]]}>
       <TapTarget
@@ -87,14 +89,14 @@ export function ReferenceCard(props: ReferenceCardProps): ReactElement {
         </AppText>
         <Icon name="chevron-right" />
       </TapTarget>
-      <ItemActions item={problem ? null : itemRef} />
-      {problem ? (
+      <ItemActions item={errorMessage ? null : itemRef} />
+      {errorMessage ? (
         <AppText
           variant="description"
           role="alert"
           color={verses.data ? 'warningIndicator' : undefined}
         >
-          {problem}
+          {errorMessage}
         </AppText>
       ) : (
         <PassageText variant="scripture" numberOfLines={8}>

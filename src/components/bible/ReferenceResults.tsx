@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ReferenceMatch, ReferenceSearch } from '../../hooks/useReferenceSearch';
 import { useRouteNavigation } from '../../hooks/useRouteNavigation';
 import { GroupHeading } from '../GroupHeading';
@@ -9,12 +10,13 @@ import { ListRow } from '../ListRow';
 import { MessageBanner } from '../MessageBanner';
 import { ReferenceCard } from './ReferenceCard';
 
-export function ReferenceResults({ matches, chapterProblem }: ReferenceSearch): ReactElement {
+export function ReferenceResults({ matches, chapterErrorMessage }: ReferenceSearch): ReactElement {
   const { t } = useTranslation();
   const navigation = useRouteNavigation();
+  useAnnouncement(chapterErrorMessage);
   const [bestMatch] = matches;
   // When the book that was meant lacks the chapter, another book must not get the Project button.
-  const cardMatch = chapterProblem === null && bestMatch?.range ? bestMatch : undefined;
+  const cardMatch = chapterErrorMessage === null && bestMatch?.range ? bestMatch : undefined;
   const rowMatches = matches.filter((match) => match !== cardMatch);
 
   function openMatch({ translationId, book, chapter, range }: ReferenceMatch): void {
@@ -26,8 +28,8 @@ export function ReferenceResults({ matches, chapterProblem }: ReferenceSearch): 
 
   return (
     <View>
-      {chapterProblem !== null && (
-        <MessageBanner tone="warning" icon="alert-outline" title={chapterProblem} />
+      {chapterErrorMessage !== null && (
+        <MessageBanner tone="warning" icon="alert-outline" title={chapterErrorMessage} />
       )}
       {cardMatch?.range && (
         <ReferenceCard
@@ -36,7 +38,7 @@ export function ReferenceResults({ matches, chapterProblem }: ReferenceSearch): 
           onOpen={() => openMatch(cardMatch)}
         />
       )}
-      {(cardMatch ?? chapterProblem) && rowMatches.length > 0 && (
+      {(cardMatch ?? chapterErrorMessage) && rowMatches.length > 0 && (
         <GroupHeading title={t('bible.otherMatches')} />
       )}
       {rowMatches.map((match) => (

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useProjectionSummary } from '../../hooks/useProjectionSummary';
 import { colors } from '../../theme/colors';
 import { commonStyles, spacing } from '../../theme/layout';
 import { LiveItemLine } from './LiveItemLine';
@@ -16,6 +18,7 @@ export function ProjectionBar(): ReactElement | null {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  useAnnouncement(useProjectionSummary().accessibilityLabel);
   if (isKeyboardVisible && height < MIN_HEIGHT_WITH_KEYBOARD) return null;
 
   const isSingleRow = width >= SINGLE_ROW_MIN_WIDTH;

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useItemState } from '../../hooks/useLiveItem';
+import { useItemStateById } from '../../hooks/useLiveItem';
 import { useProjectItem } from '../../hooks/useProjectItem';
 import { useRouteNavigation } from '../../hooks/useRouteNavigation';
 import { colors } from '../../theme/colors';
@@ -14,7 +14,7 @@ import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
-import { describeItem } from '../StateBadge';
+import { describeItem } from '../itemState';
 
 interface SongRowProps {
   song: Song;
@@ -60,7 +60,7 @@ export const SongRow = memo(function SongRow(props: SongRowProps): ReactElement 
   const { t } = useTranslation();
   const { song, songbookName, lyricsMatch, hasProjectButton } = props;
   const navigation = useRouteNavigation();
-  const state = useItemState((item) => item.kind === 'song' && item.refId === song.id);
+  const state = useItemStateById('song', song.id);
 
   function openSong(): void {
     Keyboard.dismiss();

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '../../components/AppText';
 import { TapTarget } from '../../components/TapTarget';
 import { useRouteNavigation } from '../../hooks/useRouteNavigation';
-import { useColumnCount } from '../../hooks/useWindowLayout';
+import { useColumnCount } from '../../hooks/useContentWidth';
 import { commonStyles, radii, spacing } from '../../theme/layout';
 import type { BibleBook, Testament } from '../../types/bible';
 import { TestamentTabs } from './TestamentTabs';
@@ -34,6 +34,8 @@ export function BookGrid({
   const [chosenTestament, setChosenTestament] = useState<Testament>();
   const testament = testaments.find((entry) => entry === chosenTestament) ?? testaments[0] ?? 'OT';
   const columnCount = useColumnCount(getMinCellWidth(books, useWindowDimensions().fontScale));
+  // Slightly under an exact share, so that pixel rounding cannot wrap the last cell of a row.
+  const cellWidth = `${99.9 / columnCount}%` as const;
 
   function openBook({ id, chapterCount }: BibleBook): void {
     const bookRef = { translationId, book: id };
@@ -60,7 +62,7 @@ export function BookGrid({
         {books
           .filter((book) => book.testament === testament)
           .map((book) => (
-            <View key={book.id} style={[styles.cell, { width: `${99.9 / columnCount}%` }]}>
+            <View key={book.id} style={[styles.cell, { width: cellWidth }]}>
               <TapTarget
                 accessibilityLabel={book.name}
                 onPress={() => openBook(book)}

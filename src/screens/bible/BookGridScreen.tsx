@@ -8,7 +8,7 @@ import { EmptyListState, LoadPlaceholder } from '../../components/LoadPlaceholde
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
-import { useVisitedList } from '../../components/useVisitedList';
+import { useVisitedList } from '../../hooks/useVisitedList';
 import { useSelectedTranslation } from '../../hooks/useBible';
 import { useListSubtitle } from '../../hooks/useListSubtitle';
 import { useReferenceSearch } from '../../hooks/useReferenceSearch';
@@ -37,7 +37,7 @@ export function BookGridScreen({ navigation }: ScreenProps<'BibleBooks'>): React
     }
     if (query.trim() === '')
       return <BookGrid translationId={translation.id} books={translation.books} />;
-    if (search.matches.length === 0 && search.chapterProblem === null) {
+    if (search.matches.length === 0 && search.chapterErrorMessage === null) {
       return (
         <EmptyState
           icon="book-search-outline"

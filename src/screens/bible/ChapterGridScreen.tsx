@@ -7,12 +7,12 @@ import { GroupHeading } from '../../components/GroupHeading';
 import { MissingItemScreen } from '../../components/MissingItemScreen';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { describeItem, stateSurfaces } from '../../components/StateBadge';
+import { describeItem, stateSurfaces } from '../../components/itemState';
 import { TapTarget } from '../../components/TapTarget';
 import { useBibleBook, useVerseState } from '../../hooks/useBible';
 import { useLibraryList } from '../../hooks/useLibraryList';
 import { useRouteNavigation, type ScreenProps } from '../../hooks/useRouteNavigation';
-import { useColumnCount } from '../../hooks/useWindowLayout';
+import { useColumnCount } from '../../hooks/useContentWidth';
 import { commonStyles, radii, spacing } from '../../theme/layout';
 import type { BibleChapterRef } from '../../types/bible';
 

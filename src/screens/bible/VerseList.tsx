@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { useScrollTarget } from '../../hooks/useScrollTarget';
-import { spacing } from '../../theme/layout';
+import { commonStyles, spacing } from '../../theme/layout';
 import type { Verse } from '../../types/bible';
 import type { RouteParams } from '../../types/navigation';
 import { createBibleRef } from '../../utils/bibleRange';
@@ -30,15 +30,8 @@ export function VerseList({ params, bookName, verses }: VerseListProps): ReactEl
   const targetIndex = verses.findIndex(({ verse }) => verse === params.verse);
   const { listProps } = useScrollTarget<Verse>(targetIndex, params);
   const isSelected = ({ verse }: Verse): boolean => !!selection && isVerseInRange(verse, selection);
-  const { isGuarding, startGuard } = useDoubleTapGuard();
-
-  function closeRangeBar(): void {
-    setSelection(undefined);
-    startGuard();
-  }
-
   return (
-    <>
+    <DoubleTapGuard contentKey={selection !== undefined} style={commonStyles.fill}>
       <FlashList
         {...listProps}
         data={verses}
@@ -49,7 +42,6 @@ export function VerseList({ params, bookName, verses }: VerseListProps): ReactEl
             bookName={bookName}
             verse={item}
             isSelected={isSelected(item)}
-            isDisabled={isGuarding}
             onStartSelection={() => setSelection(startSelection(item.verse))}
             onExtendSelection={
               selection && (() => setSelection(extendSelection(selection, item.verse)))
@@ -66,10 +58,10 @@ export function VerseList({ params, bookName, verses }: VerseListProps): ReactEl
         <RangeBar
           item={createBibleRef(bookName, { ...params, ...selection })}
           verseCount={verses.filter(isSelected).length}
-          onClose={closeRangeBar}
+          onClose={() => setSelection(undefined)}
         />
       )}
-    </>
+    </DoubleTapGuard>
   );
 }
 

@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useBibleBook, useVerses } from '../../hooks/useBible';
 import { useLibraryList } from '../../hooks/useLibraryList';
 import type { ScreenProps } from '../../hooks/useRouteNavigation';
-import { useContentWidth } from '../../hooks/useWindowLayout';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { commonStyles } from '../../theme/layout';
 import { ChapterButtons } from './ChapterButtons';
 import { VerseList } from './VerseList';
@@ -30,7 +30,7 @@ export function VerseListScreen({
   const bookName = book.name;
 
   function renderContent(): ReactElement {
-    if (verses.data?.length === 0 || verses.problem === 'notFound') {
+    if (verses.data?.length === 0 || verses.loadError === 'notFound') {
       return <EmptyState icon="book-open-blank-variant" title={t('bible.emptyChapter')} />;
     }
     if (!verses.data) return <LoadPlaceholder loadState={verses} shape="text" />;

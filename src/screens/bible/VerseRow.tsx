@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, PassageText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { describeItem, stateSurfaces } from '../../components/StateBadge';
+import { describeItem, stateSurfaces } from '../../components/itemState';
 import { TapTarget } from '../../components/TapTarget';
 import { useVerseState } from '../../hooks/useBible';
 import { useProjectItem } from '../../hooks/useProjectItem';
@@ -18,7 +18,6 @@ interface VerseRowProps {
   bookName: string;
   verse: Verse;
   isSelected: boolean;
-  isDisabled: boolean;
   onStartSelection: () => void;
   /** Defined while a range is being selected. A tap then does not project. */
   onExtendSelection: (() => void) | undefined;
@@ -30,7 +29,7 @@ export function VerseRow(props: VerseRowProps): ReactElement {
   const { verse, text } = props.verse;
   const state = useVerseState(chapterRef, verse);
   const verseRef = createBibleRef(bookName, { ...chapterRef, fromVerse: verse, toVerse: verse });
-  const projectVerse = useProjectItem(props.isDisabled ? null : verseRef);
+  const projectVerse = useProjectItem(verseRef);
   const isLive = state === 'live';
   return (
     <TapTarget

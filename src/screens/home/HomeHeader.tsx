@@ -10,7 +10,7 @@ import { spacing } from '../../theme/layout';
 import { maxFontScale } from '../../theme/typography';
 import { ConnectionIndicator } from './ConnectionIndicator';
 
-/** The title stands under the bar in a tall window, and inside it in a low one. */
+/** The title is under the bar in a tall window, and inside it in a low one. */
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRouteNavigation();

@@ -7,7 +7,7 @@ import { TapTarget } from '../../components/TapTarget';
 import { useSelectedTranslation } from '../../hooks/useBible';
 import { useLibraryList } from '../../hooks/useLibraryList';
 import { useRouteNavigation } from '../../hooks/useRouteNavigation';
-import { useColumnCount } from '../../hooks/useWindowLayout';
+import { useColumnCount } from '../../hooks/useContentWidth';
 import { useIsWindowTall } from '../../hooks/useWindowSize';
 import { commonStyles, spacing } from '../../theme/layout';
 import type { ItemKind } from '../../types/projection';
@@ -53,8 +53,6 @@ function LibraryTile({ kind, title, summary, routeName }: LibraryTileProps): Rea
 export function LibraryTiles(): ReactElement {
   const { t } = useTranslation();
   const songs = useLibraryList('songs').data;
-  // Loaded with the songs, so that the saved list has its songbook names offline.
-  useLibraryList('songbooks');
   const pictures = useLibraryList('pictures').data;
   const presentations = useLibraryList('presentations').data;
   const translation = useSelectedTranslation();

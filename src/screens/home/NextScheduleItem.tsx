@@ -2,27 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { GroupHeading } from '../../components/GroupHeading';
 import { KindIcon } from '../../components/KindIcon';
 import { RowText } from '../../components/RowText';
-import { stateSurfaces } from '../../components/StateBadge';
+import { stateSurfaces } from '../../components/itemState';
 import { useScheduleStore } from '../../hooks/stores';
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useScheduleRow } from '../../hooks/useScheduleRow';
 import { commonStyles, spacing } from '../../theme/layout';
 import type { ScheduleItem } from '../../types/schedule';
 import { findNextScheduleItem } from '../../utils/scheduleCursor';
+import { getContentItems } from '../../utils/scheduleOrder';
 
 function NextItemPanel({ item }: { item: ScheduleItem }): ReactElement {
   const { t } = useTranslation();
   const { state, detail, projectRow } = useScheduleRow(item);
-  const { isGuarding, startGuard } = useDoubleTapGuard();
-
-  function projectNextItem(): void {
-    startGuard();
-    projectRow?.();
-  }
-
   return (
     <View style={[commonStyles.panel, styles.panel, stateSurfaces[state]]}>
       <View style={styles.item}>
@@ -34,7 +28,7 @@ function NextItemPanel({ item }: { item: ScheduleItem }): ReactElement {
         accessibilityLabel={t('common.projectItem', { title: item.title })}
         icon="play"
         isBusy={state === 'pending' || state === 'waiting'}
-        onPress={projectRow && !isGuarding ? projectNextItem : undefined}
+        onPress={projectRow}
       />
     </View>
   );
@@ -47,16 +41,16 @@ export function NextScheduleItem(): ReactElement | null {
   const nextItem = items && findNextScheduleItem(items, cursorItemId);
   if (!nextItem) return null;
 
-  const contentItems = items.filter((item) => item.kind !== 'heading');
+  const contentItems = getContentItems(items);
   const position = t('common.position', {
     position: contentItems.indexOf(nextItem) + 1,
     total: contentItems.length,
   });
   return (
-    <View style={styles.group}>
+    <DoubleTapGuard contentKey={nextItem.id} style={styles.group}>
       <GroupHeading title={t('home.upNext')} detail={position} />
       <NextItemPanel item={nextItem} />
-    </View>
+    </DoubleTapGuard>
   );
 }
 

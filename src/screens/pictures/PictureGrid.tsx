@@ -3,10 +3,10 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GroupHeading } from '../../components/GroupHeading';
 import { ImageTile } from '../../components/ImageTile';
-import { useItemState } from '../../hooks/useLiveItem';
+import { useItemStateById } from '../../hooks/useLiveItem';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useRouteNavigation } from '../../hooks/useRouteNavigation';
-import { useColumnCount } from '../../hooks/useWindowLayout';
+import { useColumnCount } from '../../hooks/useContentWidth';
 import { commonStyles } from '../../theme/layout';
 import type { Picture } from '../../types/media';
 import type { PictureFolder } from '../../utils/pictureFolders';
@@ -27,7 +27,7 @@ function PictureCell({ picture }: { picture: Picture }): ReactElement {
         thumbUrl={picture.thumbUrl}
         imageId={picture.id}
         label={picture.fileName}
-        state={useItemState((item) => item.kind === 'picture' && item.refId === picture.id)}
+        state={useItemStateById('picture', picture.id)}
         aspectRatio={1}
         contentFit="cover"
         onPress={() => navigation.navigate('PicturePreview', { pictureId: picture.id })}

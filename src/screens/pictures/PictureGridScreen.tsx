@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyListState, LoadPlaceholder } from '../../components/LoadPlaceholder';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useVisitedList } from '../../components/useVisitedList';
+import { useVisitedList } from '../../hooks/useVisitedList';
 import { useListSubtitle } from '../../hooks/useListSubtitle';
 import { getPictureFolders } from '../../utils/pictureFolders';
 import { PictureGrid } from './PictureGrid';

@@ -8,9 +8,10 @@ import { MissingItemScreen } from '../../components/MissingItemScreen';
 import { RemoteImage } from '../../components/RemoteImage';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { describeItem, StateBadge, stateSurfaces } from '../../components/StateBadge';
+import { describeItem, stateSurfaces } from '../../components/itemState';
+import { StateBadge } from '../../components/StateBadge';
 import { useLibraryList } from '../../hooks/useLibraryList';
-import { useItemState } from '../../hooks/useLiveItem';
+import { useItemStateById } from '../../hooks/useLiveItem';
 import type { ScreenProps } from '../../hooks/useRouteNavigation';
 import { useIsWindowTall, useLargeImageMaxWidth } from '../../hooks/useWindowSize';
 import { commonStyles, spacing } from '../../theme/layout';
@@ -28,7 +29,7 @@ export function PicturePreviewScreen({
   const { t } = useTranslation();
   const { pictureId } = route.params;
   const pictures = useLibraryList('pictures');
-  const state = useItemState((item) => item.kind === 'picture' && item.refId === pictureId);
+  const state = useItemStateById('picture', pictureId);
   const hasFilmstrip = useIsWindowTall();
   const maxWidth = useLargeImageMaxWidth();
   const match = pictures.data && findPicture(pictures.data, pictureId);
@@ -49,22 +50,25 @@ export function PicturePreviewScreen({
     <ScreenFrame header={<ScreenHeader title={picture.fileName} subtitle={folder.name} />}>
       <ScrollView contentContainerStyle={[commonStyles.scrollContent, styles.content]}>
         <SwipeArea onSwipe={(direction) => getPreviewHandler(direction)?.()}>
-          <RemoteImage
-            thumbUrl={picture.thumbUrl}
-            imageId={picture.id}
-            contentFit="contain"
-            hasPriority
-            style={[commonStyles.panel, styles.image, { maxWidth }, stateSurfaces[state]]}
-          >
-            <View
-              accessible
-              role="img"
-              aria-label={describeItem(t, [picture.fileName], state)}
-              style={styles.overlay}
+          {/* Yoga applies `aspectRatio` before `maxWidth`, so they are on separate views. */}
+          <View style={[styles.imageColumn, { maxWidth }]}>
+            <RemoteImage
+              thumbUrl={picture.thumbUrl}
+              imageId={picture.id}
+              contentFit="contain"
+              hasPriority
+              style={[commonStyles.panel, styles.image, stateSurfaces[state]]}
             >
-              <StateBadge state={state} />
-            </View>
-          </RemoteImage>
+              <View
+                accessible
+                role="img"
+                aria-label={describeItem(t, [picture.fileName], state)}
+                style={styles.overlay}
+              >
+                <StateBadge state={state} />
+              </View>
+            </RemoteImage>
+          </View>
           {/* Plain arrows, so that they are not mistaken for the strip's Previous and Next. */}
           <View style={[commonStyles.row, commonStyles.centered]}>
             <IconButton
@@ -98,7 +102,8 @@ export function PicturePreviewScreen({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  image: { width: '100%', aspectRatio: 16 / 9, alignSelf: 'center' },
+  imageColumn: { width: '100%', alignSelf: 'center' },
+  image: { aspectRatio: 16 / 9 },
   overlay: { flex: 1, alignItems: 'flex-start', padding: spacing.sm },
   position: { minWidth: 88, textAlign: 'center' },
 });

@@ -5,7 +5,7 @@ import { EmptyListState, LoadPlaceholder } from '../../components/LoadPlaceholde
 import { PresentationRow } from '../../components/PresentationRow';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useVisitedList } from '../../components/useVisitedList';
+import { useVisitedList } from '../../hooks/useVisitedList';
 import { useListSubtitle } from '../../hooks/useListSubtitle';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { commonStyles } from '../../theme/layout';

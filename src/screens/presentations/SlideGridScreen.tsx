@@ -8,9 +8,10 @@ import { MissingItemScreen } from '../../components/MissingItemScreen';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useLibraryList } from '../../hooks/useLibraryList';
+import { usePresentation } from '../../hooks/usePresentation';
 import type { ScreenProps } from '../../hooks/useRouteNavigation';
 import { useScrollTarget } from '../../hooks/useScrollTarget';
-import { useColumnCount } from '../../hooks/useWindowLayout';
+import { useColumnCount } from '../../hooks/useContentWidth';
 import { commonStyles, spacing } from '../../theme/layout';
 import type { Presentation, Slide } from '../../types/media';
 import type { RouteParams } from '../../types/navigation';
@@ -50,7 +51,7 @@ function SlideGrid({
 export function SlideGridScreen({ route: { params } }: ScreenProps<'Slides'>): ReactElement {
   const { t } = useTranslation();
   const presentations = useLibraryList('presentations');
-  const presentation = presentations.data?.find(({ id }) => id === params.presentationId);
+  const presentation = usePresentation(params.presentationId);
   if (!presentation)
     return <MissingItemScreen title={t('presentations.title')} loadState={presentations} />;
 

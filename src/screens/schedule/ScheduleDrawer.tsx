@@ -4,19 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { LoadPlaceholder } from '../../components/LoadPlaceholder';
-import { showToast } from '../../components/NoticeToast';
+import { showToast } from '../../hooks/toasts';
 import { HeaderBar, HeaderTitle } from '../../components/ScreenHeader';
 import { useDesktopSession } from '../../hooks/appContexts';
 import { useScheduleStore, useStatusStore } from '../../hooks/stores';
 import { useIsOffline, useIsOnline } from '../../hooks/useConnection';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { useIsDrawerPermanent } from '../../hooks/useWindowLayout';
+import { useIsDrawerPermanent } from '../../hooks/useContentWidth';
 import { colors } from '../../theme/colors';
 import { commonStyles, spacing } from '../../theme/layout';
 import { maxFontScale } from '../../theme/typography';
+import { getContentItems } from '../../utils/scheduleOrder';
 import { ScheduleList } from './ScheduleList';
 
 const SCHEDULE_CAPABILITIES = ['canProjectItem', 'canRemoveItem', 'canReorderItems'] as const;
@@ -46,7 +48,7 @@ function ScheduleContent(): ReactElement {
   const schedule = useScheduleStore((store) => store.schedule);
   const loadFailure = useScheduleStore((store) => store.loadFailure);
   const refreshProps = useRefreshControl(reloadSchedule);
-  const count = schedule?.items.filter((item) => item.kind !== 'heading').length;
+  const count = getContentItems(schedule?.items ?? []).length;
 
   async function reloadSchedule(): Promise<void> {
     await scheduleStore.getState().refreshSchedule();
@@ -56,10 +58,10 @@ function ScheduleContent(): ReactElement {
 
   function renderContent(): ReactElement {
     if (!schedule) {
-      const problem = isOffline ? 'offline' : loadFailure;
+      const loadError = isOffline ? 'offline' : loadFailure;
       return (
         <LoadPlaceholder
-          loadState={{ data: undefined, problem, reload: reloadSchedule }}
+          loadState={{ data: undefined, loadError, reload: reloadSchedule }}
           shape="rows"
         />
       );
@@ -67,10 +69,10 @@ function ScheduleContent(): ReactElement {
     if (schedule.items.length === 0)
       return <EmptyState icon="playlist-plus" hint={t('schedule.empty')} />;
     return (
-      <>
+      <DoubleTapGuard contentKey={schedule.items.length} style={commonStyles.fill}>
         <ScheduleList schedule={schedule} {...refreshProps} />
         <RestrictionNotes />
-      </>
+      </DoubleTapGuard>
     );
   }
 

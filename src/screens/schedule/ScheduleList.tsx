@@ -57,7 +57,7 @@ export function ScheduleList({ schedule, refreshing, onRefresh }: ScheduleListPr
           item={item}
           isDragged={isActive}
           onTouchHandle={() => setPendingDrag(drag)}
-          onSwipeOpen={setSwipedRow}
+          registerOpenRow={setSwipedRow}
           onMoveUp={index > 0 ? () => moveItem(index, index - 1) : undefined}
           onMoveDown={index < items.length - 1 ? () => moveItem(index, index + 1) : undefined}
         />

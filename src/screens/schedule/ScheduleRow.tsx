@@ -5,7 +5,7 @@ import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSw
 import { GroupHeading } from '../../components/GroupHeading';
 import { KindIcon } from '../../components/KindIcon';
 import { RowText } from '../../components/RowText';
-import { describeItem, stateSurfaces } from '../../components/StateBadge';
+import { describeItem, stateSurfaces } from '../../components/itemState';
 import { TapTarget } from '../../components/TapTarget';
 import { useScheduleStore, useStatusStore } from '../../hooks/stores';
 import { useIsAvailable } from '../../hooks/useConnection';
@@ -20,7 +20,7 @@ interface ScheduleRowProps {
   item: ScheduleItem;
   isDragged: boolean;
   onTouchHandle: () => void;
-  onSwipeOpen: (row: SwipeableMethods | null) => void;
+  registerOpenRow: (row: SwipeableMethods | null) => void;
   /** Undefined for the first row. */
   onMoveUp: (() => void) | undefined;
   /** Undefined for the last row. */
@@ -29,7 +29,7 @@ interface ScheduleRowProps {
 
 export function ScheduleRow(props: ScheduleRowProps): ReactElement {
   const { t } = useTranslation();
-  const { item, isDragged, onTouchHandle, onSwipeOpen, onMoveUp, onMoveDown } = props;
+  const { item, isDragged, onTouchHandle, registerOpenRow, onMoveUp, onMoveDown } = props;
   const { state, detail, projectRow } = useScheduleRow(item);
   const removeItem = useScheduleStore((store) => store.removeItem);
   const isRemoving = useScheduleStore((store) => store.removingItemIds.includes(item.id));
@@ -43,7 +43,7 @@ export function ScheduleRow(props: ScheduleRowProps): ReactElement {
     title: item.title,
     isOpen: isSwiped,
     onOpenChange: setIsSwiped,
-    onOpen: onSwipeOpen,
+    registerOpenRow,
     onRemove: removeRow,
   };
 
@@ -74,8 +74,8 @@ export function ScheduleRow(props: ScheduleRowProps): ReactElement {
     );
   }
 
-  const inertDetail = item.isProjectable ? detail : `${detail} · ${t('schedule.computerOnly')}`;
-  const rowDetail = isRemoving ? t('schedule.removing') : inertDetail;
+  const itemDetail = item.isProjectable ? detail : `${detail} · ${t('schedule.computerOnly')}`;
+  const rowDetail = isRemoving ? t('schedule.removing') : itemDetail;
   return (
     <SwipeToRemove {...swipeProps}>
       <View style={[styles.row, stateSurfaces[state], isDragged && styles.draggedRow]}>

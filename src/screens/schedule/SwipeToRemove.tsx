@@ -18,20 +18,20 @@ interface SwipeToRemoveProps {
   onOpenChange: (isOpen: boolean) => void;
   /** Undefined disables the swipe. */
   onRemove: (() => void) | undefined;
-  onOpen: (row: SwipeableMethods | null) => void;
+  registerOpenRow: (row: SwipeableMethods | null) => void;
   children: ReactNode;
 }
 
 /** A swipe only reveals the button, so a swipe that was meant to close the drawer loses no row. */
 export function SwipeToRemove(props: SwipeToRemoveProps): ReactElement {
   const { t } = useTranslation();
-  const { title, isOpen, onRemove, onOpen, onOpenChange, children } = props;
+  const { title, isOpen, onRemove, registerOpenRow, onOpenChange, children } = props;
   const swipeableRef = useRef<SwipeableMethods>(null);
   // Stable callbacks keep the swipeable's gestures and its ref's identity between renders.
   const handleOpen = useCallback(() => {
     onOpenChange(true);
-    onOpen(swipeableRef.current);
-  }, [onOpen, onOpenChange]);
+    registerOpenRow(swipeableRef.current);
+  }, [registerOpenRow, onOpenChange]);
   const handleClose = useCallback(() => onOpenChange(false), [onOpenChange]);
 
   function removeRow(): void {

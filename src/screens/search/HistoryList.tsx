@@ -48,9 +48,7 @@ export function HistoryList(): ReactElement {
   const liveItem = useStatusStore((store) => getLiveItemRef(store.status));
   const items = projectionHistory.filter((item) => !liveItem || !isSameItem(item, liveItem));
   if (items.length === 0) {
-    return (
-      <EmptyState icon="text-search" title={t('search.emptyTitle')} hint={t('search.emptyHint')} />
-    );
+    return <EmptyState icon="text-search" title={t('search.empty')} hint={t('search.emptyHint')} />;
   }
   return (
     <ScrollView

@@ -30,16 +30,17 @@ export function SearchResults({ query, songSearch }: SearchResultsProps): ReactE
   const getSongbookName = useSongbookNames();
   const songs = useLibraryList('songs');
   const translation = useSelectedTranslation();
-  const { matches, chapterProblem } = useReferenceSearch(query, translation);
+  const { matches, chapterErrorMessage } = useReferenceSearch(query, translation);
   const presentations = searchPresentations(useLibraryList('presentations').data ?? [], query);
   const { titleMatches = [], lyricsMatches } = songSearch;
   const songMatches = titleMatches.slice(0, MAX_SONG_COUNT);
   // A bare number is a song number, although it also begins "1 John".
-  const hasReferences = /\p{L}/u.test(query) && (matches.length > 0 || chapterProblem !== null);
-  const hasChapter = chapterProblem !== null || typeof matches[0]?.chapter === 'number';
+  const hasReferences =
+    /\p{L}/u.test(query) && (matches.length > 0 || chapterErrorMessage !== null);
+  const hasChapter = chapterErrorMessage !== null || typeof matches[0]?.chapter === 'number';
 
   if (!hasReferences && songMatches.length + lyricsMatches.length + presentations.length === 0) {
-    if (!songSearch.titleMatches && songs.problem === null) return <Skeleton shape="rows" />;
+    if (!songSearch.titleMatches && songs.loadError === null) return <Skeleton shape="rows" />;
     return (
       <EmptyState
         icon="text-search"
@@ -55,7 +56,7 @@ export function SearchResults({ query, songSearch }: SearchResultsProps): ReactE
       <GroupHeading title={t('bible.title')} detail={translation?.name} />
       <ReferenceResults
         matches={matches.slice(0, MAX_REFERENCE_COUNT)}
-        chapterProblem={chapterProblem}
+        chapterErrorMessage={chapterErrorMessage}
       />
     </>
   );

@@ -5,12 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { GroupHeading } from '../../components/GroupHeading';
-import { showToast } from '../../components/NoticeToast';
+import { showToast } from '../../hooks/toasts';
 import { useSettingsStore } from '../../hooks/stores';
 import { commonStyles, spacing } from '../../theme/layout';
 import { ConfirmationDialog } from './ConfirmationDialog';
 
-function Fact({ label, value }: { label: string; value: string | undefined }): ReactElement {
+function LabeledValue({
+  label,
+  value,
+}: {
+  label: string;
+  value: string | undefined;
+}): ReactElement {
   return (
     <View>
       <AppText variant="secondary">{label}</AppText>
@@ -72,10 +78,10 @@ export function AboutSection(): ReactElement {
     <View>
       <GroupHeading title={t('settings.about')} />
       <View style={styles.group}>
-        <View style={[commonStyles.panel, styles.facts]}>
-          <Fact label={t('settings.lastConnection')} value={lastConnection} />
-          <Fact label={t('settings.deviceId')} value={deviceId} />
-          <Fact label={t('settings.appVersion')} value={Constants.expoConfig?.version} />
+        <View style={[commonStyles.panel, styles.values]}>
+          <LabeledValue label={t('settings.lastConnection')} value={lastConnection} />
+          <LabeledValue label={t('settings.deviceId')} value={deviceId} />
+          <LabeledValue label={t('settings.appVersion')} value={Constants.expoConfig?.version} />
         </View>
         <AppText variant="secondary">{t('settings.privacy')}</AppText>
         {settings && <ForgetButton />}
@@ -86,5 +92,5 @@ export function AboutSection(): ReactElement {
 
 const styles = StyleSheet.create({
   group: { gap: spacing.lg },
-  facts: { gap: spacing.md, padding: 14 },
+  values: { gap: spacing.md, padding: 14 },
 });

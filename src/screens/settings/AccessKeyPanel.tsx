@@ -27,9 +27,9 @@ export function AccessKeyPanel({
 }: AccessKeyPanelProps): ReactElement {
   const { t } = useTranslation();
   const isInvalid = form.invalidFields.includes('apiKey');
-  const needsAttention = isRequired || isInvalid;
+  const shouldExpand = isRequired || isInvalid;
   const [isOpen, setIsOpen] = useState(false);
-  if (needsAttention && !isOpen) setIsOpen(true);
+  if (shouldExpand && !isOpen) setIsOpen(true);
 
   const summary = t(form.fields.apiKey ? 'settings.accessKeyEntered' : 'settings.accessKeySummary');
   return (

@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { colors } from '../../theme/colors';
@@ -17,15 +16,20 @@ interface ConfirmationDialogProps {
 
 export function ConfirmationDialog(props: ConfirmationDialogProps): ReactElement {
   const { t } = useTranslation();
+  // The keyboard would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={props.onCancel}
-        overlayAccessibilityLabel={t('common.close')}
-        contentContainerStyle={[commonStyles.panel, styles.dialog]}
-      >
-        <ScrollView role="alertdialog" contentContainerStyle={styles.content}>
+    <Modal
+      transparent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={props.onCancel}
+    >
+      <View style={[commonStyles.centered, styles.scrim]}>
+        <ScrollView
+          role="alertdialog"
+          style={[commonStyles.panel, styles.dialog]}
+          contentContainerStyle={styles.content}
+        >
           <AppText variant="title" role="heading">
             {props.title}
           </AppText>
@@ -44,19 +48,14 @@ export function ConfirmationDialog(props: ConfirmationDialogProps): ReactElement
             />
           </View>
         </ScrollView>
-      </Modal>
-    </Portal>
+      </View>
+    </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    width: '88%',
-    maxWidth: 400,
-    maxHeight: '90%',
-    alignSelf: 'center',
-    borderColor: colors.controlOutline,
-  },
+  scrim: { flex: 1, padding: spacing.xl, backgroundColor: colors.scrim },
+  dialog: { flexGrow: 0, width: '100%', maxWidth: 400, borderColor: colors.controlOutline },
   content: { gap: spacing.sm, padding: 20 },
   buttons: { marginTop: spacing.md },
 });

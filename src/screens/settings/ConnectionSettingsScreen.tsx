@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { showToast } from '../../components/NoticeToast';
+import { showToast } from '../../hooks/toasts';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useConnectionStore, useSettingsStore } from '../../hooks/stores';

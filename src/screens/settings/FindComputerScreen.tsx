@@ -67,7 +67,7 @@ export function FindComputerScreen({ navigation }: ScreenProps<'FindComputer'>):
         </EmptyState>
       );
     }
-    // The progress stands below the rows, so that they do not move when it ends.
+    // The progress is below the rows, so that they do not move when it ends.
     return (
       <>
         {desktops.length === 0 ? (

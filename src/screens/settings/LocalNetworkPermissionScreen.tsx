@@ -1,3 +1,8 @@
+import {
+  StackActions,
+  type NavigationAction,
+  type NavigationState,
+} from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
@@ -14,6 +19,7 @@ import type { ScreenProps } from '../../hooks/useRouteNavigation';
 import { colors } from '../../theme/colors';
 import { commonStyles, radii, spacing } from '../../theme/layout';
 import type { DesktopAddress } from '../../types/connection';
+import { isNetworkFailure } from '../../utils/isNetworkFailure';
 import { useConnectionTest } from './useConnectionTest';
 
 const STEPS = [
@@ -21,6 +27,13 @@ const STEPS = [
   Platform.OS === 'android' ? 'androidStep' : 'iosStep',
   'returnStep',
 ] as const;
+
+function closeHelpScreens(state: NavigationState): NavigationAction {
+  const helpRoutes = state.routes.filter(
+    ({ name }) => name === 'ConnectionHelp' || name === 'LocalNetworkPermission',
+  );
+  return { ...StackActions.pop(helpRoutes.length), target: state.key };
+}
 
 /** `address` is the one in the settings form; null means the saved one. */
 export function LocalNetworkPermissionScreen({
@@ -37,21 +50,20 @@ export function LocalNetworkPermissionScreen({
   const result = useConnectionTest(recheckedAddress);
   useOnAppActive(() => setRecheckedAddress(address && { ...address }));
 
-  // Any answer, even a refusal, proves that the phone may use the network.
-  const isSilent = result?.failure === 'unreachable' || result?.failure === 'timeout';
-  const hasReconnected = !formAddress && isOnline && !wasOnline;
-  const hasAnswered =
-    hasReconnected || (result !== null && (!isSilent || result.suggestedPort !== null));
+  // Any response, even a refusal, proves that the phone may use the network.
+  const hasResponse =
+    result !== null && (!isNetworkFailure(result.failure) || result.suggestedPort !== null);
+  const hasAccess = hasResponse || (!formAddress && isOnline && !wasOnline);
   useEffect(() => {
-    if (!hasAnswered) return;
+    if (!hasAccess) return;
     if (formAddress) navigation.popTo('Settings', { address: { ...formAddress } });
-    else navigation.popToTop();
-  }, [hasAnswered, formAddress, navigation]);
+    else navigation.dispatch(closeHelpScreens);
+  }, [hasAccess, formAddress, navigation]);
 
   return (
     <ScreenFrame header={<ScreenHeader title={t('localNetwork.title')} />}>
       <ScrollView contentContainerStyle={commonStyles.scrollContent}>
-        {result && !hasAnswered && (
+        {result && !hasAccess && (
           <MessageBanner
             tone="error"
             icon="alert-circle"

@@ -42,7 +42,10 @@ export function useConnectionForm(suppliedAddress: DesktopAddress | undefined): 
 
   if (suppliedAddress && suppliedAddress !== appliedAddress) {
     setAppliedAddress(suppliedAddress);
-    testAddress(suppliedAddress);
+    // A search result or a code without a key keeps the key that was entered for the same host.
+    const enteredKey =
+      suppliedAddress.host === fields.host ? validateFields(fields).address?.apiKey : null;
+    testAddress({ ...suppliedAddress, apiKey: suppliedAddress.apiKey ?? enteredKey ?? null });
   }
 
   return {

@@ -9,7 +9,7 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useLibraryList, useRefetchOnVisit } from '../../hooks/useLibraryList';
 import type { ScreenProps } from '../../hooks/useRouteNavigation';
-import { useSong, useSongbookNames, useSongSections } from '../../hooks/useSongs';
+import { useSong, useSongSections, useSongSource } from '../../hooks/useSongs';
 import { commonStyles } from '../../theme/layout';
 import type { RouteParams } from '../../types/navigation';
 import type { Song } from '../../types/song';
@@ -45,10 +45,9 @@ export function SongDetailScreen({ route: { params } }: ScreenProps<'SongDetail'
   const { t } = useTranslation();
   const songs = useLibraryList('songs');
   const song = useSong(params.songId);
-  const getSongbookName = useSongbookNames();
+  const source = useSongSource(song);
 
   if (!song) return <MissingItemScreen title={t('songs.title')} loadState={songs} />;
-  const source = [getSongbookName(song.songbookId), song.number].join(' ').trim();
   const subtitle = [source, song.author].filter(Boolean).join(' · ');
   return (
     <ScreenFrame header={<ScreenHeader title={song.title} subtitle={subtitle} />}>

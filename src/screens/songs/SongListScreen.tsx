@@ -10,7 +10,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { Skeleton } from '../../components/Skeleton';
 import { LyricsDownloadOffer } from '../../components/songs/LyricsDownloadOffer';
-import { useVisitedList } from '../../components/useVisitedList';
+import { useVisitedList } from '../../hooks/useVisitedList';
 import { useLibraryList, useRefetchOnVisit } from '../../hooks/useLibraryList';
 import { useListSubtitle } from '../../hooks/useListSubtitle';
 import { useSongbookNames } from '../../hooks/useSongs';

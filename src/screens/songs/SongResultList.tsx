@@ -48,7 +48,8 @@ export function SongResultList(props: SongResultListProps): ReactElement {
 
   function renderRow(row: ResultRow): ReactElement {
     if (row === 'lyricsHeading') return <GroupHeading title={t('songs.inLyrics')} />;
-    const [song, lyricsMatch] = 'line' in row ? [row.song, row] : [row];
+    const lyricsMatch = 'line' in row ? row : undefined;
+    const song = 'line' in row ? row.song : row;
     return (
       <SongRow
         song={song}

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import appConfig from '../../../app.json';
 import { buildSong } from '../../../dev/fixtures/builders';
 import { TEST_API_KEY } from '../../../dev/fixtures/testApiKey';
@@ -100,9 +100,9 @@ test('saving the same address in another spelling returns to Home without a ques
 test('Android’s back button closes a dialog, then the screen, then the app', async () => {
   await launchSettings('revision');
   await tap('Forget this computer');
-  await screen.findByText('Forget this computer?');
 
-  pressAndroidBack();
+  // Android gives the back button to an open Modal, not to BackHandler.
+  fireEvent(await screen.findByText('Forget this computer?'), 'requestClose');
   await waitFor(() => expect(screen.queryByText('Forget this computer?')).not.toBeOnTheScreen());
   expect(screen.getByLabelText('Host')).toBeOnTheScreen();
   pressAndroidBack();
