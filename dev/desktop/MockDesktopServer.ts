@@ -142,6 +142,10 @@ export class MockDesktopServer {
     this.state.projector.history = [];
   }
 
+  isMediaPlaying(): boolean {
+    return this.state.media.isPlaying;
+  }
+
   /** With `revision`, only the rows that the Revision API lists. */
   getSchedule(protocol: Protocol = 'companion'): ScheduleRow[] {
     return this.state.schedule.rows.filter((row) => protocol === 'companion' || isListedRow(row));

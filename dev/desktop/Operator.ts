@@ -41,6 +41,14 @@ export class Operator {
   showVerse(reference: string, translationId?: string): void {
     const passage = this.state.library.getPassage(reference, translationId);
     this.state.projector.show('BIBLE', readPassage(passage));
+    this.state.projector.setBibleHold(false);
+  }
+
+  /** Opens another passage while a verse is live, which turns Bible hold on. */
+  browseVerse(reference: string): void {
+    const { projector, library } = this.state;
+    if (projector.mode === 'BIBLE') projector.setBibleHold(true);
+    projector.stage('BIBLE', readPassage(library.getPassage(reference)));
   }
 
   showPicture(folder: string, fileName: string): void {
@@ -72,6 +80,10 @@ export class Operator {
 
   clearScreen(): void {
     this.state.projector.clear();
+  }
+
+  togglePlayback(): void {
+    this.state.media.togglePlayback();
   }
 
   emitMediaState(): void {

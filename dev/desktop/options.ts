@@ -14,6 +14,9 @@ export interface Delays {
   commandMs: number;
   songLoadMs: number;
   deckLoadMs: number;
+  mediaLoadMs: number;
+  /** Unlike the others, this passes before the answer: the image route converts a HEIC file. */
+  heicConversionMs: number;
   /** From a new schedule row until its folder or deck can be fetched. */
   rowScanMs: number;
   clearFadeMs: number;
@@ -23,6 +26,8 @@ export const DEFAULT_DELAYS: Delays = {
   commandMs: 0,
   songLoadMs: 10,
   deckLoadMs: 20,
+  mediaLoadMs: 10,
+  heicConversionMs: 0,
   rowScanMs: 10,
   clearFadeMs: 0,
 };
@@ -50,6 +55,10 @@ export interface MockDesktopOptions {
   openFolder?: string | null;
   /** The title of the deck that is open on the desktop, or null. Default: the first. */
   openDeck?: string | null;
+  /** A Companion lookup shows the first half of a verse with more words. Default: no splitting. */
+  longVerseWordCount?: number;
+  /** That tab replaces a selected picture with its own file at the index. Default: false. */
+  isPicturesTabInFront?: boolean;
   delays?: Partial<Delays>;
 }
 

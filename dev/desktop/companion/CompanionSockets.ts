@@ -40,7 +40,7 @@ export class CompanionSockets {
   start(): void {
     const { state } = this.context;
     this.mediaTimer = setInterval(() => {
-      if (state.projector.staged.MEDIA) state.emit('media_state_changed');
+      if (state.media.clip) state.emit('media_state_changed');
     }, MEDIA_STATE_INTERVAL_MS);
   }
 

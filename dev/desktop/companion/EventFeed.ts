@@ -8,7 +8,6 @@ import { serializeSchedule } from './scheduleRoutes';
 import { serializeSongCatalog } from './songRoutes';
 
 const MAX_BROADCAST_LENGTH = 524_288;
-const VIDEO_DURATION_MS = 180_000;
 export const MEDIA_STATE_INTERVAL_MS = 500;
 
 /** An envelope's payload is always a string: encoded JSON, or empty. */
@@ -19,7 +18,6 @@ export function createFrame(type: string, payload?: unknown): string {
 /** Turns state changes into WebSocket frames. */
 export class EventFeed {
   private liveStateFrame: string | null = null;
-  private mediaPositionMs = 0;
 
   constructor(private readonly state: DesktopState) {}
 
@@ -84,19 +82,19 @@ export class EventFeed {
   }
 
   private advanceMediaState(): object {
-    const { mode, staged } = this.state.projector;
-    this.mediaPositionMs = (this.mediaPositionMs + MEDIA_STATE_INTERVAL_MS) % VIDEO_DURATION_MS;
+    const { projector, media } = this.state;
+    media.advancePosition(MEDIA_STATE_INTERVAL_MS);
     return {
-      isLive: mode === 'MEDIA',
-      isLoaded: true,
-      isPlaying: mode === 'MEDIA',
-      title: staged.MEDIA?.title ?? '',
-      positionMs: this.mediaPositionMs,
-      durationMs: VIDEO_DURATION_MS,
+      isLive: projector.mode === 'MEDIA',
+      isLoaded: media.clip !== null,
+      isPlaying: media.isPlaying,
+      title: media.clip?.title ?? '',
+      positionMs: media.positionMs,
+      durationMs: media.durationMs,
       volume: 1,
       muted: false,
       mediaType: 'local',
-      source: staged.MEDIA?.url ?? '',
+      source: media.clip?.url ?? '',
     };
   }
 }

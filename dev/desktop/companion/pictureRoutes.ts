@@ -35,9 +35,11 @@ export function createPictureRoutes({ state, access }: CompanionContext): Routes
       if (!listing) return createTextResponse(404, 'Picture folder not found');
       return createJsonResponse(serializeListing(listing));
     },
-    'GET /api/pictures/:id/images/:index': (_, id, index) => {
+    'GET /api/pictures/:id/images/:index': async (_, id, index) => {
       const file = pictures.findFile(id, Number(index));
       if (!file) return createTextResponse(404, 'Image not found');
+      const delayMs = /\.hei[cf]$/i.test(file.picture.fileName) ? state.delays.heicConversionMs : 0;
+      await new Promise<void>((resolve) => state.tasks.schedule(delayMs, resolve));
       return createImageResponse(file.picture.imagePath);
     },
     'POST /api/pictures/select': requirePermission(access, 'canPresent', ({ body }) => {

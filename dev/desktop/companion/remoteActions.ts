@@ -46,11 +46,19 @@ function projectDeck(state: DesktopState, { filePath = '' }: RowFields): void {
   );
 }
 
+/** The output switches at once. The clip loads afterwards, and stays paused. */
+function projectMedia(state: DesktopState, { title, fields }: RowContent): void {
+  const clip = { title, url: fields.mediaUrl ?? '' };
+  state.projector.show('MEDIA', clip);
+  state.tasks.schedule(state.delays.mediaLoadMs, () => state.media.load(clip));
+}
+
 /** An item that the desktop cannot find is not an error. */
 export function projectRow(state: DesktopState, row: RowContent): void {
   if (row.type === 'song') projectSong(state, row.fields);
   else if (row.type === 'picture') projectPicture(state, row.fields);
   else if (row.type === 'presentation') projectDeck(state, row.fields);
+  else if (row.type === 'media') projectMedia(state, row);
   else showRow(state, row);
 }
 

@@ -76,3 +76,6 @@ export const envelopeSchema = z.object({
   payload: z.string().default(''),
   commandId: nullableText,
 });
+
+/** Any other payload turns the hold on. */
+export const bibleHoldSchema = z.object({ hold: z.boolean() }).catch({ hold: true });

@@ -12,6 +12,7 @@ import {
 import { getDeviceId, type CompanionContext } from './context';
 import { clearScreen, openSong } from './remoteActions';
 import {
+  bibleHoldSchema,
   pictureSelectionSchema,
   sectionSelectionSchema,
   slideSelectionSchema,
@@ -71,6 +72,10 @@ const INSTANT_COMMANDS = new Map<string, InstantCommand>(
       pictures.select(selection['folder-id'], selection.index),
     ),
     select_bible_verse: createSelection(verseSelectionSchema, selectVerse),
+    bible_hold: createSelection(bibleHoldSchema, ({ projector }, { hold }) =>
+      projector.setBibleHold(hold),
+    ),
+    media_play_pause: createSignal(({ media }) => media.togglePlayback()),
   }),
 );
 

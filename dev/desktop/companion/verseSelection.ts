@@ -1,3 +1,4 @@
+import type { MockBook } from '../../fixtures/types';
 import type { DesktopState } from '../state/DesktopState';
 import type { Library } from '../state/Library';
 import { formatRefId, hasVerse, readPassage, type VerseContent } from '../state/passages';
@@ -23,7 +24,25 @@ export function readSentVerse(library: Library, sent: SentVerse): VerseContent {
   return { bookName, chapter, verseNumber, verseRange, text: verseText, refId };
 }
 
-function lookUpVerse(library: Library, selection: VerseSelection): VerseContent | undefined {
+/** Joins the first row that has the number with its adjacent repeats, and ignores later ones. */
+function readFirstMatch(book: MockBook, chapter: number, verseNumber: number): string {
+  const texts: string[] = [];
+  for (const row of book.verses) {
+    if (row.chapter === chapter && row.verse === verseNumber) texts.push(row.text);
+    else if (texts.length > 0) break;
+  }
+  return texts.join(' ');
+}
+
+function getFirstPage(text: string, longVerseWordCount: number): string {
+  const words = text.split(' ');
+  return words.length > longVerseWordCount ? words.slice(0, words.length / 2).join(' ') : text;
+}
+
+function lookUpVerse(
+  { library, longVerseWordCount }: DesktopState,
+  selection: VerseSelection,
+): VerseContent | undefined {
   const { bookId, bookName, chapter, verseNumber, verseRange } = selection;
   const translation = library.translations[0];
   const books = translation?.books.slice(0, LOOKUP_BOOK_COUNT) ?? [];
@@ -35,11 +54,12 @@ function lookUpVerse(library: Library, selection: VerseSelection): VerseContent 
   if (!translation || !book || !hasVerse(book, chapter, verseNumber)) return undefined;
   // The range changes only the caption.
   const passage = { translation, book, chapter, fromVerse: verseNumber, toVerse: verseNumber };
-  return { ...readPassage(passage), verseRange };
+  const text = getFirstPage(readFirstMatch(book, chapter, verseNumber), longVerseWordCount);
+  return { ...readPassage(passage), verseRange, text };
 }
 
-export function selectVerse({ library, projector }: DesktopState, selection: VerseSelection): void {
+export function selectVerse(state: DesktopState, selection: VerseSelection): void {
   const usesSentText = selection.useClientText && selection.verseText.trim() !== '';
-  const foundVerse = usesSentText ? undefined : lookUpVerse(library, selection);
-  projector.show('BIBLE', foundVerse ?? readSentVerse(library, selection));
+  const foundVerse = usesSentText ? undefined : lookUpVerse(state, selection);
+  state.projector.show('BIBLE', foundVerse ?? readSentVerse(state.library, selection));
 }

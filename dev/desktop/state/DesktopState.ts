@@ -4,6 +4,7 @@ import { createDefaultSchedule } from './defaultSchedule';
 import type { DesktopEvent, EmitEvent } from './events';
 import { hashPath } from './identifiers';
 import { Library } from './Library';
+import { MediaPlayer } from './MediaPlayer';
 import { PictureViewer } from './PictureViewer';
 import { Projector } from './Projector';
 import { Schedule } from './Schedule';
@@ -15,12 +16,14 @@ export class DesktopState {
   readonly name: string;
   readonly revisionVersion: string;
   readonly companionVersion: string;
+  readonly longVerseWordCount: number;
   readonly delays: Delays;
   readonly tasks = new TaskScheduler();
   readonly library: Library;
   readonly projector: Projector;
   readonly pictures: PictureViewer;
   readonly decks: DeckPlayer;
+  readonly media = new MediaPlayer();
   readonly schedule: Schedule;
   private readonly listeners: EmitEvent[] = [];
 
@@ -30,10 +33,12 @@ export class DesktopState {
     this.name = options.name ?? 'Sanctuary PC';
     this.revisionVersion = options.revisionVersion ?? '3.2.0';
     this.companionVersion = options.companionVersion ?? '26.18.77';
+    this.longVerseWordCount = options.longVerseWordCount ?? Infinity;
     this.delays = { ...DEFAULT_DELAYS, ...options.delays };
     this.library = library;
     this.projector = new Projector(emit);
     this.pictures = new PictureViewer(library, this.projector, emit);
+    this.pictures.isTabInFront = options.isPicturesTabInFront ?? false;
     this.decks = new DeckPlayer(this.projector, emit);
 
     const rows = options.schedule?.map((input) => createRow(library, input));
@@ -67,6 +72,7 @@ export class DesktopState {
     this.projector.reset();
     this.pictures.reset();
     this.decks.reset();
+    this.media.load(null);
     this.schedule.revision = 0;
     this.scanScheduleRows();
   }

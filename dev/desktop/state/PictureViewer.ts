@@ -4,6 +4,9 @@ import { hashPath } from './identifiers';
 import type { Library, PictureFile } from './Library';
 import type { Projector } from './Projector';
 
+// The Pictures tab omits these files, and the scan of a row's folder does not.
+const SYSTEM_FILE_PATTERN = /^(\._|~\$)/;
+
 /** A folder's file names as they were when the desktop scanned it under `id`. */
 export interface FolderListing {
   id: string;
@@ -17,6 +20,7 @@ export class PictureViewer {
   readonly listings = new Map<string, FolderListing>();
   openListing: FolderListing | null = null;
   selectedIndex = 0;
+  isTabInFront = false;
 
   constructor(
     private readonly library: Library,
@@ -25,7 +29,9 @@ export class PictureViewer {
   ) {}
 
   open({ name, path, pictures }: MockPictureFolder): void {
-    const fileNames = pictures.map((picture) => picture.fileName);
+    const fileNames = pictures
+      .map((picture) => picture.fileName)
+      .filter((fileName) => !SYSTEM_FILE_PATTERN.test(fileName));
     this.openListing = { id: hashPath(path), name, path, fileNames };
     this.listings.set(this.openListing.id, this.openListing);
     this.emit('pictures_updated');
@@ -51,12 +57,16 @@ export class PictureViewer {
   /** An unknown `listingId` or a deleted file shows `index` of the open folder instead. */
   select(listingId: string, index: number): void {
     const file = this.findFile(listingId, index) ?? this.findFile(this.openListing?.id, index);
-    if (file) this.show(file);
+    if (!file) return;
+    const previousIndex = this.selectedIndex;
+    this.show(file);
+    // The tab takes `index` for one of its own list, and shows that file if its selection moved.
+    if (this.isTabInFront && index !== previousIndex) this.moveSelection(index);
   }
 
   show(file: PictureFile): void {
     if (this.openListing?.path !== file.folder.path) this.open(file.folder);
-    this.selectedIndex = file.folder.pictures.indexOf(file.picture);
+    this.selectedIndex = this.openListing?.fileNames.indexOf(file.picture.fileName) ?? 0;
     this.projector.show('PICTURES', file);
   }
 

@@ -13,6 +13,8 @@ export class Projector {
   history: (Screen | null)[] = [];
   private screen: Screen | null = null;
   private runningFade: object | null = null;
+  /** While Bible hold is on, the verse that the output keeps in place of the staged one. */
+  private heldContent: Pick<StagedContent, 'BIBLE'> | null = null;
 
   constructor(private readonly emit: EmitEvent) {}
 
@@ -66,6 +68,12 @@ export class Projector {
     if (this.mode !== 'LYRICS') this.goLive('LYRICS');
   }
 
+  /** No event reports the hold, and neither a remote's verse nor a clear releases it. */
+  setBibleHold(isHeld: boolean): void {
+    this.heldContent = isHeld ? (this.heldContent ?? { BIBLE: this.staged.BIBLE }) : null;
+    this.updateScreen();
+  }
+
   /** Only lyrics and verses fade. A request during a fade starts no second one. */
   fadeOut(runAfterFade: (finishFade: () => void) => void): void {
     if (this.mode !== 'LYRICS' && this.mode !== 'BIBLE') return this.clear();
@@ -89,20 +97,25 @@ export class Projector {
   reset(): void {
     this.clear();
     this.staged = {};
+    this.heldContent = null;
   }
 
   private describeScreen(): Screen | null {
-    const content = describeContent(this.mode, this.staged) ?? null;
+    const content = describeContent(this.mode, { ...this.staged, ...this.heldContent }) ?? null;
     const overlay = this.hasAnnouncementOverlay && describeContent('ANNOUNCEMENTS', this.staged);
     if (!overlay) return content;
     return content ? { ...content, overlayText: overlay.text } : overlay;
   }
 
-  private publishChange(changedMode: OutputMode): void {
-    this.lastChangedMode = changedMode;
+  private updateScreen(): void {
     const screen = this.describeScreen();
     if (JSON.stringify(screen) !== JSON.stringify(this.screen)) this.history.push(screen);
     this.screen = screen;
+  }
+
+  private publishChange(changedMode: OutputMode): void {
+    this.lastChangedMode = changedMode;
+    this.updateScreen();
     this.emit('live_state_changed');
   }
 }

@@ -16,8 +16,12 @@ export function showRow(state: DesktopState, { type, title, refId, fields }: Row
       return state.pictures.show(library.getPictureById(refId ?? ''));
     case 'presentation':
       return state.decks.show(library.getDeckById(refId ?? ''), 0);
-    case 'media':
-      return projector.show('MEDIA', { title, url: fields.mediaUrl ?? '' });
+    case 'media': {
+      const clip = { title, url: fields.mediaUrl ?? '' };
+      state.media.load(clip);
+      state.media.togglePlayback();
+      return projector.show('MEDIA', clip);
+    }
     case 'website':
       return projector.show('WEBSITE', { title, url: fields.url ?? '' });
     case 'dictionary':
