@@ -24,6 +24,16 @@ export function getTestament(bookId: number): Testament {
   return bookId <= LAST_NEW_TESTAMENT_BOOK_ID ? 'NT' : 'additional';
 }
 
+/**
+ * Rows before verse 1 are titles or postscripts under a wrong number. The King James module that
+ * ChurchPresenter bundles has them in 128 chapters.
+ */
+export function separateTitleRows(rows: Verse[]): { titleRows: Verse[]; verseRows: Verse[] } {
+  const firstVerseIndex = rows.findIndex(({ verse }) => verse <= 1);
+  const titleCount = Math.max(firstVerseIndex, 0);
+  return { titleRows: rows.slice(0, titleCount), verseRows: rows.slice(titleCount) };
+}
+
 /** Sorts rows by verse number and joins the rows that share one. */
 export function mergeVerseRows(rows: Verse[]): Verse[] {
   const versesByNumber = new Map<number, Verse>();

@@ -18,7 +18,7 @@ const PROJECT = /^\/api\/project$/;
 const CLEAR = /^\/api\/clear$/;
 const COMPANION_PATHS = {
   song: [PROJECT, /^\/api\/songs\/.*\/select$/],
-  bible: [/^\/api\/(project|bible\/select)$/],
+  bible: [/^\/api\/(project|bible\/select)$/, /^bible_hold$/],
   picture: [/^\/api\/pictures\/select$/],
   presentation: [PROJECT, /^\/api\/presentations\/.*\/select$/],
   step: [/^(next|previous)_slide$/],

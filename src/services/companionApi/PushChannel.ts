@@ -65,10 +65,11 @@ export class PushChannel {
     this.connection?.close(new DesktopError('cancelled', 'The client closed the WebSocket'));
   }
 
-  async sendCommand(type: string): Promise<void> {
+  async sendCommand(type: string, payload?: object): Promise<void> {
     const connection = this.getOpenConnection();
     const timeoutMs = this.options.timing.requestTimeoutMs;
-    assertAccepted(await this.awaitOutcome(connection, connection.sendCommand(type), timeoutMs));
+    const acknowledgement = connection.sendCommand(type, payload);
+    assertAccepted(await this.awaitOutcome(connection, acknowledgement, timeoutMs));
   }
 
   /** Resolves when the operator allows the command. Only one may be pending at a time. */

@@ -65,9 +65,9 @@ export class ScreenCommands {
     await postCommand(this.options.http, path, body);
   }
 
-  async sendSocketCommand(turn: CommandTurn, type: string): Promise<void> {
+  async sendSocketCommand(turn: CommandTurn, type: string, payload?: object): Promise<void> {
     this.assertSendable(turn);
-    await this.options.channel.sendCommand(type);
+    await this.options.channel.sendCommand(type, payload);
   }
 
   /** Resolves when the desktop has accepted the item, which may take its operator's approval. */

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { BibleFileParser, getTestament, mergeVerseRows } from '../bibleFile';
+import { BibleFileParser, getTestament, mergeVerseRows, separateTitleRows } from '../bibleFile';
 
 function parseFile(...pieces) {
   const parser = new BibleFileParser();
@@ -119,4 +119,19 @@ test('merges any rows into ascending verses without losing text', () => {
       }
     }),
   );
+});
+
+test.each([
+  [[31, 1, 2], [31]],
+  [
+    [7, 7, 1, 7],
+    [7, 7],
+  ],
+  [[0, 1, 2], []],
+  [[14, 15], []],
+])('takes of the rows numbered %j only %j for titles', (verseNumbers, expectedNumbers) => {
+  const rows = verseNumbers.map((verse) => ({ book: '19', chapter: 23, verse, text: 'Text' }));
+  const { titleRows, verseRows } = separateTitleRows(rows);
+  expect(titleRows.map(({ verse }) => verse)).toEqual(expectedNumbers);
+  expect([...titleRows, ...verseRows]).toEqual(rows);
 });

@@ -9,6 +9,7 @@ test('leaves a single primary verse to the desktop, which adds its parallel tran
   await project(await findVerses('43', 3, 16));
   expect(getCommands()).toMatchObject([
     { body: { bookId: 43, verseRange: '', useClientText: false } },
+    { path: 'bible_hold', body: { hold: false } },
   ]);
 });
 

@@ -1,5 +1,10 @@
 import type { BibleBook, BibleChapterRef, BibleTranslation, Verse } from '../../../types/bible';
-import { getTestament, mergeVerseRows, type BibleFile } from '../../../utils/bibleFile';
+import {
+  getTestament,
+  mergeVerseRows,
+  separateTitleRows,
+  type BibleFile,
+} from '../../../utils/bibleFile';
 import { rejectOnAbort } from '../../desktop/cancellation';
 import type { DownloadOptions } from '../../desktop/DesktopClient';
 import { DesktopError } from '../../desktop/DesktopError';
@@ -29,6 +34,12 @@ export interface LoadedBible {
   file: BibleFile | null;
 }
 
+interface Chapter {
+  verses: Verse[];
+  /** The desktop's lookup finds these before the verses that have the same numbers. */
+  titleRows: Verse[];
+}
+
 function isBibleAbsent({ status, text }: TextResponse): boolean {
   return status === 503 && text === 'Bible not loaded';
 }
@@ -40,7 +51,7 @@ function getChapterKey({ translationId, book, chapter }: BibleChapterRef): strin
 export class BibleLibrary {
   private readonly primaryCache = new PromiseCache<LoadedBible | null>(1);
   private readonly namesCache = new PromiseCache<TranslationNames>(MAX_CACHE_SIZE);
-  private readonly chapterCache = new PromiseCache<Verse[]>(MAX_CACHE_SIZE);
+  private readonly chapterCache = new PromiseCache<Chapter>(MAX_CACHE_SIZE);
   private readonly downloadedBibles = new Map<string, LoadedBible>();
   private readonly downloadLock = new Semaphore(1);
 
@@ -83,13 +94,14 @@ export class BibleLibrary {
     return [...(primary ? [primary] : []), ...this.downloadedBibles.values()];
   }
 
-  fetchVerses(chapterRef: BibleChapterRef): Promise<Verse[]> {
-    return this.chapterCache.set(getChapterKey(chapterRef), this.loadVerses(chapterRef));
+  async fetchVerses(chapterRef: BibleChapterRef): Promise<Verse[]> {
+    const chapter = this.chapterCache.set(getChapterKey(chapterRef), this.loadChapter(chapterRef));
+    return (await chapter).verses;
   }
 
   /** Sends no request for a chapter that was read recently. */
-  getVerses(chapterRef: BibleChapterRef): Promise<Verse[]> {
-    return this.chapterCache.get(getChapterKey(chapterRef), () => this.loadVerses(chapterRef));
+  getChapter(chapterRef: BibleChapterRef): Promise<Chapter> {
+    return this.chapterCache.get(getChapterKey(chapterRef), () => this.loadChapter(chapterRef));
   }
 
   invalidate(): void {
@@ -133,14 +145,16 @@ export class BibleLibrary {
     return bible;
   }
 
-  private async loadVerses(chapterRef: BibleChapterRef): Promise<Verse[]> {
+  private async loadChapter(chapterRef: BibleChapterRef): Promise<Chapter> {
     const { translationId, book, chapter } = chapterRef;
     const { file } = await this.loadBible(translationId);
     const rows = file
       ? file.chaptersByBook.get(book)?.get(chapter)
       : await this.fetchRows(chapterRef);
-    if (rows) return mergeVerseRows(rows);
-    throw new DesktopError('notFound', `No chapter has key=${getChapterKey(chapterRef)}`);
+    if (!rows)
+      throw new DesktopError('notFound', `No chapter has key=${getChapterKey(chapterRef)}`);
+    const { titleRows, verseRows } = separateTitleRows(rows);
+    return { verses: mergeVerseRows(verseRows), titleRows };
   }
 
   private async fetchRows({

@@ -1,10 +1,10 @@
 import type { CommandTurn } from '../../desktop/CommandQueue';
 import { rejectOnAbort } from '../../desktop/cancellation';
 import { DesktopError, getFailureKind } from '../../desktop/DesktopError';
-import { sleep } from '../../desktop/sleep';
 import type { DesktopState } from '../DesktopState';
 import type { ScheduleRow } from '../schemas';
 import type { ScreenCommands } from '../ScreenCommands';
+import { waitForSilentEffect } from '../waitForSilentEffect';
 import type { LiveSongTracker } from './LiveSongTracker';
 import type { CatalogEntry, SongCatalog, SongReference } from './SongCatalog';
 import { getSongPath, type SongLibrary, type SongWithSlides } from './SongLibrary';
@@ -25,9 +25,6 @@ function assertSectionExists(
   if (sectionIndex === 0 || slides[sectionIndex]) return;
   throw new DesktopError('notFound', `The song has no sectionIndex=${sectionIndex}`);
 }
-
-// Loading the song that is already on its first slide causes no event, so this long is allowed.
-const RELOAD_DURATION_MS = 500;
 
 export class SongCommands {
   private pendingAddCount = 0;
@@ -107,7 +104,8 @@ export class SongCommands {
       previousFrame?.liveSlide === 'LYRICS' &&
       previousFrame.songTitle === song.title &&
       !previousFrame.songSectionIndex;
-    if (isReload && this.state.liveFrame === previousFrame) await sleep(RELOAD_DURATION_MS);
+    // Loading the song that is already on its first slide causes no event.
+    if (isReload && this.state.liveFrame === previousFrame) await waitForSilentEffect();
     this.tracker.requestedSongId = song.id;
     try {
       await this.waitForSection(turn, song.id, 0, 0);
