@@ -26,4 +26,6 @@ export interface TimingSettings {
   confirmationTimeoutMs: number;
   presentationConfirmationTimeoutMs: number;
   bibleFileTimeoutMs: number;
+  /** The desktop takes up to 20 s to convert a HEIC picture, and answers only afterwards. */
+  pictureConversionTimeoutMs: number;
 }

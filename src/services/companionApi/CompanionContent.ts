@@ -8,6 +8,7 @@ import type { OperationScope } from '../desktop/OperationScope';
 import { BibleCommands } from './bible/BibleCommands';
 import { BibleLibrary } from './bible/BibleLibrary';
 import type { DesktopState } from './DesktopState';
+import { MediaCommands } from './MediaCommands';
 import { PictureCommands } from './pictures/PictureCommands';
 import { PictureLibrary } from './pictures/PictureLibrary';
 import { PresentationCommands } from './presentations/PresentationCommands';
@@ -37,6 +38,7 @@ export class CompanionContent {
   readonly songCommands: SongCommands;
   readonly bibleCommands: BibleCommands;
   readonly presentationCommands: PresentationCommands;
+  readonly mediaCommands: MediaCommands;
   private readonly songTracker: LiveSongTracker;
   private readonly pictureCommands: PictureCommands;
 
@@ -48,10 +50,16 @@ export class CompanionContent {
     this.bibleLibrary = new BibleLibrary(http, timing.bibleFileTimeoutMs);
     this.bibleCommands = new BibleCommands(state, this.bibleLibrary, screen);
     this.pictureLibrary = new PictureLibrary(http, state, () => onListChanged('pictures'));
-    this.pictureCommands = new PictureCommands(http, this.pictureLibrary, screen);
+    this.pictureCommands = new PictureCommands(
+      http,
+      this.pictureLibrary,
+      screen,
+      timing.pictureConversionTimeoutMs,
+    );
     const library = new PresentationLibrary(http, state);
     this.presentationLibrary = library;
     this.presentationCommands = new PresentationCommands({ ...options, library });
+    this.mediaCommands = new MediaCommands(screen);
   }
 
   /** A frame keeps the keys of earlier content, so only those of the live mode are read. */
@@ -131,6 +139,8 @@ export class CompanionContent {
           (state.liveFrame !== previousFrame ||
             describeLiveFrame(state, projection.liveMode)?.refId === refId),
       );
+      if (row.type === 'media') await this.mediaCommands.waitForClip(turn, row.mediaUrl);
     });
+    if (row.type === 'media') await this.mediaCommands.playClip(row.mediaUrl, signal);
   }
 }

@@ -68,6 +68,8 @@ export class PushEventHandler {
         this.applyPictureFolder(payload);
         onListChanged('pictures');
         return true;
+      case 'media_state_changed':
+        return content.mediaCommands.applyMediaState(payload);
       default:
         return false;
     }

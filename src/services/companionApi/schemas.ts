@@ -85,6 +85,21 @@ export const deckListSchema = z.object({ presentations: z.array(deckSchema) });
 export const slidePositionSchema = z.object({ id: z.string(), index: integer, total: integer });
 export type SlidePosition = z.output<typeof slidePositionSchema>;
 
+/** Omits the position, so that the events of a playing clip are all equal. */
+export const mediaStateSchema = z
+  .object({
+    source: text,
+    isLoaded: z.boolean().catch(false),
+    isPlaying: z.boolean().catch(false),
+    positionMs: optionalInteger,
+  })
+  .transform(({ source, isLoaded, isPlaying, positionMs }) => ({
+    source,
+    isPlaying,
+    isPausedAtStart: isLoaded && !isPlaying && positionMs === 0,
+  }));
+export type MediaState = z.output<typeof mediaStateSchema>;
+
 export const playbackSchema = z.object({ looping: z.boolean() });
 
 const scheduleRowSchema = z.object({

@@ -10,4 +10,5 @@ export const DEFAULT_TIMING: TimingSettings = {
   confirmationTimeoutMs: 5_000,
   presentationConfirmationTimeoutMs: 30_000,
   bibleFileTimeoutMs: 30_000,
+  pictureConversionTimeoutMs: 25_000,
 };

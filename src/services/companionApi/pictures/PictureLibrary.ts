@@ -11,12 +11,17 @@ const MAX_CACHED_FOLDER_COUNT = 4;
 // No event announces that a new row's folder has been scanned, so the list is fetched again.
 const RESCAN_DELAY_MS = 400;
 const MAX_RESCAN_COUNT = 5;
+const OPEN_FOLDER_ROUTE = '/api/pictures';
+// A row's listing has the metadata files of macOS and the lock files of Office among its pictures.
+const SYSTEM_FILE_PATTERN = /^(\._|~\$)/;
 
 interface PictureFolder {
   /** One of the desktop's ids for the folder: a hash of its path, or the id of a schedule row. */
   desktopId: string;
   path: string;
   name: string;
+  /** This is the Pictures tab's own listing, whose indexes may differ from those of another id. */
+  isOpen: boolean;
   /** In the order of the desktop's indexes. */
   images: { index: number; picture: Picture }[];
 }
@@ -27,7 +32,16 @@ export interface FolderImage {
   picture: Picture;
 }
 
+function findImage(folder: PictureFolder | null, fileName: string | null): FolderImage | null {
+  const image = folder?.images.find(
+    ({ picture }) => (fileName ?? picture.fileName) === picture.fileName,
+  );
+  return folder && image ? { folder, ...image } : null;
+}
+
 export class PictureLibrary {
+  /** Counts the desktop's reports of its open folder. */
+  changeCount = 0;
   private readonly folderCache = new PromiseCache<PictureFolder | null>(MAX_CACHED_FOLDER_COUNT);
   /** The id of a folder that was open stays valid until the desktop restarts. */
   private readonly openedIdsByPath = new Map<string, string>();
@@ -45,11 +59,8 @@ export class PictureLibrary {
   /** The open folder and the folders of the schedule. */
   async fetchPictures(): Promise<Picture[]> {
     const foldersByPath = new Map<string, PictureFolder>();
-    const openFolder = await this.requestFolder('/api/pictures');
-    if (openFolder) {
-      foldersByPath.set(openFolder.path, openFolder);
-      this.openedIdsByPath.set(openFolder.path, openFolder.desktopId);
-    }
+    const openFolder = await this.fetchOpenFolder();
+    if (openFolder) foldersByPath.set(openFolder.path, openFolder);
     for (const row of this.state.getRowsOfType('picture')) {
       if (foldersByPath.has(row.folderPath)) continue;
       const folder = await this.fetchFolder(row.id);
@@ -68,15 +79,25 @@ export class PictureLibrary {
     fileName: string | null,
     signal?: AbortSignal,
   ): Promise<FolderImage | null> {
+    const openImage = await this.fetchOpenImage(folderPath, fileName, signal);
+    if (openImage) return openImage;
     const rows = this.state.getRowsOfType('picture').filter((row) => row.folderPath === folderPath);
     for (const desktopId of [this.openedIdsByPath.get(folderPath), ...rows.map(({ id }) => id)]) {
       const folder = desktopId === undefined ? null : await this.fetchFolder(desktopId, signal);
-      const image = folder?.images.find(
-        ({ picture }) => (fileName ?? picture.fileName) === picture.fileName,
-      );
-      if (folder && image) return { folder, ...image };
+      const image = findImage(folder, fileName);
+      if (image) return image;
     }
     return null;
+  }
+
+  /** As `fetchImage`, but null unless the folder is the open one. */
+  async fetchOpenImage(
+    folderPath: string,
+    fileName: string | null,
+    signal?: AbortSignal,
+  ): Promise<FolderImage | null> {
+    const folder = await this.fetchOpenFolder(signal);
+    return folder?.path === folderPath ? findImage(folder, fileName) : null;
   }
 
   /** Sends a request only for a folder that was not read since the last change. */
@@ -86,6 +107,7 @@ export class PictureLibrary {
 
   /** `openFolder` is null when the desktop did not name it. */
   invalidate(openFolder: PictureFolderIdentity | null): void {
+    this.changeCount += 1;
     this.folderCache.clear();
     if (openFolder) this.openedIdsByPath.set(openFolder['folder-path'], openFolder['folder-id']);
   }
@@ -102,6 +124,14 @@ export class PictureLibrary {
     this.rescanTimer = setTimeout(this.onListChanged, RESCAN_DELAY_MS);
   }
 
+  private async fetchOpenFolder(signal?: AbortSignal): Promise<PictureFolder | null> {
+    const folder = await this.requestFolder(OPEN_FOLDER_ROUTE, signal);
+    if (!folder) return null;
+    this.openedIdsByPath.set(folder.path, folder.desktopId);
+    void this.folderCache.set(folder.desktopId, Promise.resolve(folder));
+    return folder;
+  }
+
   private async fetchFolder(
     desktopId: string,
     signal?: AbortSignal,
@@ -116,12 +146,14 @@ export class PictureLibrary {
 
   private async requestFolder(route: string, signal?: AbortSignal): Promise<PictureFolder | null> {
     const response = await this.http.getText(route, signal);
-    if (response.status === 404 && route !== '/api/pictures') return null;
+    const isOpen = route === OPEN_FOLDER_ROUTE;
+    if (response.status === 404 && !isOpen) return null;
     if (response.status === 503 && response.text === 'No picture folder loaded') return null;
     const listing = parseResponse(response, pictureFolderSchema);
     const { 'folder-id': desktopId, 'folder-path': path, 'folder-name': name } = listing;
-    const images = (await parseItems(listing.images, imageSchema)).map((image) => {
+    const images = (await parseItems(listing.images, imageSchema)).flatMap((image) => {
       const fileName = image['file-name'];
+      if (SYSTEM_FILE_PATTERN.test(fileName)) return [];
       const picture = {
         id: createPictureId({ folderPath: path, fileName }),
         folderId: path,
@@ -134,6 +166,6 @@ export class PictureLibrary {
       };
       return { index: image.index, picture };
     });
-    return { desktopId, path, name, images };
+    return { desktopId, path, name, isOpen, images };
   }
 }
