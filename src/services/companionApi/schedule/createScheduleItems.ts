@@ -20,10 +20,10 @@ function describeRow(
   const { displayText, folderPath, imagePath } = row;
   switch (row.type) {
     case 'song': {
-      const song = catalog?.findByRow(row)?.song;
-      const refId = song?.id ?? createSongId(row.songbook, String(row.songNumber || ''), row.title);
-      // The row keeps the title from when it was added; a tap shows the song that it now names.
-      return { kind: 'song', refId, title: song?.title || row.title || displayText };
+      const refId =
+        catalog?.findByRow(row)?.song.id ??
+        createSongId(row.songbook, String(row.songNumber || ''), row.title);
+      return { kind: 'song', refId, title: row.title || displayText };
     }
     case 'bible': {
       const title = describePassage(getRowPassage(row));

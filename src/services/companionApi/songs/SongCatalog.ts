@@ -41,14 +41,6 @@ function isNumeric(number: string | null): boolean {
   return /^0*\d{1,9}$/.test(number ?? '');
 }
 
-function hasSongNumber(entry: CatalogEntry, { songNumber, songbook }: SongReference): boolean {
-  return (
-    entry.songNumber === songNumber &&
-    isNumeric(entry.song.number) &&
-    isEqualIgnoringCase(entry.songbook, songbook)
-  );
-}
-
 function compareAuthors(first: CatalogEntry, second: CatalogEntry): number {
   const [firstAuthor = '', secondAuthor = ''] = [first.song.author, second.song.author];
   return Number(firstAuthor > secondAuthor) - Number(firstAuthor < secondAuthor);
@@ -115,32 +107,25 @@ export class SongCatalog {
   }
 
   /** The song that a row was made from. A row without a songbook names it by title alone. */
-  findByRow(row: SongReference): CatalogEntry | undefined {
-    const { songNumber, title, songbook } = row;
+  findByRow({ songNumber, title, songbook }: SongReference): CatalogEntry | undefined {
     const entries = this.findByTitle(title);
     const exactEntry = entries.find(
       (entry) => entry.songNumber === songNumber && isEqualIgnoringCase(entry.songbook, songbook),
     );
-    return exactEntry ?? (songbook === '' ? entries[0] : this.findEditedSong(row));
+    return exactEntry ?? (songbook === '' ? entries[0] : undefined);
   }
 
   /** The desktop's own lookup: by songbook and number, preferring the title; else by title. */
-  findAsDesktop(reference: SongReference): CatalogEntry | undefined {
+  findAsDesktop({ songNumber, title, songbook }: SongReference): CatalogEntry | undefined {
+    const hasNumber = (entry: CatalogEntry): boolean =>
+      entry.songNumber === songNumber &&
+      isNumeric(entry.song.number) &&
+      isEqualIgnoringCase(entry.songbook, songbook);
     return (
-      this.findByTitle(reference.title.trim()).find((entry) => hasSongNumber(entry, reference)) ??
-      this.findByNumber(reference)[0] ??
-      this.findByTitle(reference.title)[0]
+      this.findByTitle(title.trim()).find(hasNumber) ??
+      [...this.entriesById.values()].find(hasNumber) ??
+      this.findByTitle(title)[0]
     );
-  }
-
-  /** A renamed, renumbered or moved song, if the desktop's lookup has no other one to choose. */
-  private findEditedSong(row: SongReference): CatalogEntry | undefined {
-    const entries = [...this.findByNumber(row), ...this.findByTitle(row.title)];
-    return entries.length === 1 ? entries[0] : undefined;
-  }
-
-  private findByNumber(reference: SongReference): CatalogEntry[] {
-    return [...this.entriesById.values()].filter((entry) => hasSongNumber(entry, reference));
   }
 
   /** In the desktop's order. */
