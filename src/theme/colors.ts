@@ -9,7 +9,7 @@ export const colors = {
   projectionBackground: '#1F1315',
   projectionBadgeBackground: '#361B1D',
   warningBackground: '#221B0E',
-  warningBadgeBackground: '#33280F',
+  warningBadgeBackground: '#2E2410',
   successBackground: '#0F1A13',
   selectionBackground: '#141922',
   songBackground: '#2E2617',
