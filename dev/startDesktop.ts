@@ -8,7 +8,7 @@ const COMPANION_PORT = 8765;
 async function startDesktop(): Promise<void> {
   const ports = { revisionPort: REVISION_PORT, companionPort: COMPANION_PORT };
   await new MockDesktopServer().start({ host: HOST, ...ports });
-  console.log(`The stand-in desktop is running. Press Ctrl+C to stop it.
+  console.log(`The mock desktop is running. Press Ctrl+C to stop it.
 
   Projector and controls   http://${HOST}:${REVISION_PORT}/
   Revision API             Host ${HOST}, port ${REVISION_PORT}
@@ -17,6 +17,6 @@ async function startDesktop(): Promise<void> {
 }
 
 startDesktop().catch((error: Error) => {
-  console.error(`The stand-in desktop could not start: ${error.message}`);
+  console.error(`The mock desktop could not start: ${error.message}`);
   process.exitCode = 1;
 });

@@ -182,10 +182,7 @@ export class MockDesktopServer {
       if (isControlPath(request.path)) {
         const response = isLocalRequest(message.socket.remoteAddress ?? '', message.headers)
           ? await this.handleControl(request)
-          : createTextResponse(
-              403,
-              'Open this page on the computer that runs the stand-in desktop.',
-            );
+          : createTextResponse(403, 'Open this page on the computer that runs the mock desktop.');
         return writeResponse(target, response);
       }
       if (request.method === 'OPTIONS')

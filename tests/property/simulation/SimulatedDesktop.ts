@@ -10,7 +10,7 @@ import { createRevisionHandler } from '../../../dev/desktop/revision/createRevis
 import { DesktopState } from '../../../dev/desktop/state/DesktopState';
 import type { SentRequest } from './SimulatedNetwork';
 
-/** The stand-in's state, routes and socket endpoint, without its ports. */
+/** The mock's state, routes and socket endpoint, without its ports. */
 export class SimulatedDesktop {
   readonly state: DesktopState;
   readonly operator: Operator;

@@ -1,6 +1,6 @@
 const { setImmediate } = jest.requireActual('node:timers');
 
-// The stand-in imports its timers to escape fake ones. Here it has to follow the simulated clock.
+// The mock imports its timers to escape fake ones. Here it has to follow the simulated clock.
 jest.mock('node:timers', () => ({
   setTimeout: (callback, delayMs) => globalThis.setTimeout(callback, delayMs),
   clearTimeout: (timer) => globalThis.clearTimeout(timer),

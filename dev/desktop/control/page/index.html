@@ -3,7 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>Stand-in desktop</title>
+    <title>Mock desktop</title>
     <link rel="icon" href="/control/icon.svg" />
     <link rel="stylesheet" href="/control/page.css" />
     <script type="module" src="/control/page.js"></script>

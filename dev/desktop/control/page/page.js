@@ -28,7 +28,7 @@ async function runAction(action, body) {
 
 function renderSummary({ name, revisionPort, companionPort, socketCount, revision, apiKey }) {
   const facts = [
-    'Stand-in desktop',
+    'Mock desktop',
     `Revision API on port ${revisionPort}`,
     `Companion API on port ${companionPort}`,
     `Revision ${revision}`,
@@ -141,7 +141,7 @@ async function pollState() {
     renderState(state);
   } catch {
     renderedJson.clear();
-    showError('The stand-in desktop is not running. Start it with npm run dev.');
+    showError('The mock desktop is not running. Start it with npm run dev.');
   }
   setTimeout(pollState, POLL_INTERVAL_MS);
 }
