@@ -1,13 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure, render, screen, waitFor } from '@testing-library/react-native';
+import { configure, render, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
 import { MockDesktopServer } from '../../dev/desktop/MockDesktopServer';
 import type { MockDesktopOptions, Protocol } from '../../dev/desktop/options';
 import { DEFAULT_TIMING } from '../../src/services/desktop/defaultTiming';
 import { eraseCachedLists } from '../../src/services/storage/cachedLists';
-import { writeConnectionSettings } from '../../src/services/storage/connectionSettings';
 import type { TimingSettings } from '../../src/types/connection';
 import { createMockDeviceServices } from './createMockDeviceServices';
+import { saveDesktopAddress } from './saveDesktopAddress';
+import { findConnectedStatus } from './userActions';
 
 export const PROTOCOLS: Protocol[] = ['revision', 'companion'];
 
@@ -77,14 +78,7 @@ export async function launchConfiguredApp(
     timing,
   }: LaunchOptions & { apiKey?: string | null } = {},
 ) {
-  await writeConnectionSettings(device.deviceServices.secureStorage, {
-    host: desktop.getHost(),
-    port: desktop.getPort(protocol),
-    apiKey,
-    deviceId: 'verger-test',
-    lastConnectedAt: '2027-01-03T09:30:00.000Z',
-    serverName: 'Sanctuary PC',
-  });
+  await saveDesktopAddress(device.deviceServices, desktop, protocol, apiKey);
   return launchApp({ device, timing });
 }
 
@@ -98,7 +92,7 @@ export async function launchConnectedApp(
     timing,
     apiKey: desktopOptions.apiKey,
   });
-  await screen.findByText(/^Connected to/);
+  await findConnectedStatus();
   return { desktop, device };
 }
 
@@ -109,10 +103,6 @@ export async function waitForPolls(desktop: MockDesktopServer) {
   await waitFor(() => expect(getPollCount()).toBeGreaterThanOrEqual(expectedCount));
 }
 
-/** The commands that the desktop received, without the WebSocket heartbeat. */
 export function getCommandPaths(desktop: MockDesktopServer) {
-  return desktop
-    .getCommands()
-    .map(({ path }) => path)
-    .filter((path) => path !== 'heartbeat');
+  return desktop.getCommands().map(({ path }) => path);
 }

@@ -17,6 +17,7 @@ export async function expectNoCommand(desktop: MockDesktopServer) {
 export function holdCommands(desktop: MockDesktopServer) {
   const faults = [
     desktop.faults.add({ type: 'hold', method: 'POST' }),
+    // A held heartbeat would make the app close the socket.
     desktop.faults.add({ type: 'hold', method: 'WS', path: /^(?!heartbeat)/ }),
   ];
   return () => faults.forEach((fault) => fault.release());

@@ -8,11 +8,18 @@ export function getDrawer() {
   return within(screen.getByTestId('schedule-drawer', IN_DRAWER));
 }
 
+export async function waitForDrawerState(state: 'open' | 'closed') {
+  await waitFor(() =>
+    expect(screen.getByTestId('schedule-drawer', IN_DRAWER)).toHaveProp(
+      'aria-hidden',
+      state === 'closed',
+    ),
+  );
+}
+
 export async function openDrawer() {
   await tap('Open schedule');
-  await waitFor(() =>
-    expect(screen.getByTestId('schedule-drawer', IN_DRAWER)).toHaveProp('aria-hidden', false),
-  );
+  await waitForDrawerState('open');
 }
 
 /** The row buttons, without headings and without the Remove and refresh buttons. */

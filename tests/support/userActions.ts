@@ -62,3 +62,18 @@ export async function openChapter(book: string, chapter: number) {
 export function findNowShowing(description: string) {
   return screen.findByLabelText(new RegExp(`^Now showing: ${description}`));
 }
+
+/** Waits until Home names the connected desktop. */
+export function findConnectedStatus() {
+  return screen.findByText(/^Connected to/);
+}
+
+export async function waitUntilOnline() {
+  await findButton('Clear screen');
+}
+
+/** Adds the open item, and waits for the toast that names `title`. */
+export async function addToSchedule(title: string) {
+  await tap('Add to schedule');
+  expect(await screen.findByText(`Added to schedule: ${title}`)).toBeOnTheScreen();
+}

@@ -13,11 +13,11 @@ describe.each(PROTOCOLS)('the status over the %s API', (protocol) => {
   });
 
   test("a command's late response does not replace the operator's newer item", async () => {
-    const { desktop, network, session, tap } = await startWithLiveItem(protocol, 'song');
+    const { desktop, network, session, tapPosition } = await startWithLiveItem(protocol, 'song');
     network.faults.push({ path: '/api/status', requestDelayMs: 600 });
     network.faults.push({ method: 'POST', responseDelayMs: 1_000 });
     await advanceTime(1_100);
-    tap(1);
+    tapPosition(1);
     await advanceTime(100);
     desktop.operator.showVerse('John 1:1');
     const shownKinds = [];
@@ -48,8 +48,11 @@ describe.each(PROTOCOLS)('the status over the %s API', (protocol) => {
   });
 
   test('a response that arrives after the session has closed changes nothing', async () => {
-    const { session, tap, notices, getLiveItem } = await startWithLiveItem(protocol, 'song');
-    tap(1);
+    const { session, tapPosition, notices, getLiveItem } = await startWithLiveItem(
+      protocol,
+      'song',
+    );
+    tapPosition(1);
     await advanceTime(1);
     session.close();
     await advanceTime(1_000);

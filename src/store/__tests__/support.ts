@@ -2,8 +2,8 @@ import { describePosition } from '../../../tests/property/positions';
 import { advanceTime } from '../../../tests/property/simulation/clock';
 import { startSimulation } from '../../../tests/property/simulation/startSimulation';
 
-export const CONFIRMED = { type: 'commandConfirmed' };
-export const UNKNOWN = { type: 'failed', failure: 'outcomeUnknown' };
+export const CONFIRMED_NOTICE = { type: 'commandConfirmed' };
+export const OUTCOME_UNKNOWN_NOTICE = { type: 'failed', failure: 'outcomeUnknown' };
 
 export async function startWithLiveItem(protocol, kind: 'song' | 'presentation', options = {}) {
   const simulation = await startSimulation(protocol, options);
@@ -14,9 +14,9 @@ export async function startWithLiveItem(protocol, kind: 'song' | 'presentation',
   desktop.state.projector.history = [];
   return {
     ...simulation,
-    tap: (position, itemIndex = 0) =>
+    tapPosition: (position, itemIndex = 0) =>
       void simulation.getProjection().projectItem(simulation.items[kind](itemIndex, position)),
     delayCommand: (requestDelayMs) => network.faults.push({ method: 'POST', requestDelayMs }),
-    getShown: () => desktop.state.projector.history.map(describePosition),
+    getShownPositions: () => desktop.state.projector.history.map(describePosition),
   };
 }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildBook, buildTranslation } from '../../../dev/fixtures/builders';
 import { KING_JAMES_VERSION } from '../../../dev/fixtures/kingJamesVersion';
 import { SYNODAL_TRANSLATION } from '../../../dev/fixtures/synodalTranslation';
@@ -116,6 +117,30 @@ test('a reference that cannot be projected says why and offers no enabled Projec
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Project', disabled: false })).toBeNull();
   }
+});
+
+test.each([
+  ['John 3:1', 'John has 2 chapters.'],
+  ['John 1:7', 'John 1 has 6 verses.'],
+])('a screen reader hears why %s cannot be projected', async (query, message) => {
+  await launchWithSmallLibrary('revision');
+  await tap('Bible');
+
+  await typeSearch(query);
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message),
+  );
+});
+
+test('a typed range of exactly 50 verses can be projected', async () => {
+  const books = [buildBook({ verseCounts: [55] })];
+  const desktop = await openBible('revision', buildTranslation({ books }));
+
+  await typeSearch('John 1:1-50');
+  await tap('Project');
+
+  await expectProjected(desktop, { title: 'John 1:1-50' });
 });
 
 test('a book name alone opens its chapters', async () => {

@@ -4,8 +4,14 @@ import { buildBook, buildTranslation } from '../../../dev/fixtures/builders';
 import { launchApp, PROTOCOLS } from '../../support/launchApp';
 import { expectNoCommand, expectProjected, holdCommands } from '../../support/projectorState';
 import { launchWithSmallLibrary } from '../../support/smallLibrary';
-import { readStoredText } from '../../support/storedText';
-import { findButton, getButtonLabels, longPress, tap } from '../../support/userActions';
+import { readStoredText, waitForStoredText } from '../../support/storedText';
+import {
+  findButton,
+  findNowShowing,
+  getButtonLabels,
+  longPress,
+  tap,
+} from '../../support/userActions';
 
 async function openFirstChapter(book: string) {
   await tap('Bible');
@@ -82,7 +88,7 @@ describe.each(PROTOCOLS)('%s protocol', (protocol) => {
     await openFirstChapter('John');
     await tap(/^Verse 2,/);
     await findButton(/^Verse 2,.*Live$/);
-    await waitFor(async () => expect(await readStoredText()).toContain('Matthew'));
+    await waitForStoredText('Matthew');
     screen.unmount();
     await desktop.stop();
 
@@ -114,6 +120,17 @@ test('the chapter controls stay within the book, drop the selection and send no 
 
   await findButton('Verse 1, Text of John 1:1.');
   await expectNoCommand(desktop);
+});
+
+test('a live verse of another chapter marks no verse of the open one', async () => {
+  const { desktop } = await launchWithSmallLibrary('revision');
+  await openFirstChapter('John');
+  await findButton(/^Verse 2,/);
+
+  desktop.operator.showVerse('John 2:2');
+
+  await findNowShowing('John 2:2');
+  expect(getButtonLabels(/^Verse.*Live$/)).toEqual([]);
 });
 
 test('a range of 51 verses asks for a split, and one of 50 can be projected', async () => {

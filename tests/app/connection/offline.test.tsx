@@ -11,23 +11,20 @@ import {
   startDesktop,
   waitForPolls,
 } from '../../support/launchApp';
+import { waitForStoredText } from '../../support/storedText';
 import {
   findButton,
+  findConnectedStatus,
   findNowShowing,
   tap,
   typeSearch,
   waitForButtonLabels,
+  waitUntilOnline,
 } from '../../support/userActions';
 import { launchSongList, SONG_ROW, SONGS } from '../songs/support';
-import {
-  MANUAL_DELAY_MS,
-  OFFLINE_TITLE,
-  skipTime,
-  waitForCachedText,
-  waitUntilOnline,
-} from './support';
+import { fireManualTimers, MANUAL_DELAY_MS, OFFLINE_TITLE } from './support';
 
-const STATUS = { path: '/api/status' };
+const STATUS_ROUTE = { path: '/api/status' };
 
 function launchHome(protocol, timing = {}) {
   return launchConnectedApp(protocol, { ...EMPTY_LIBRARY, songs: SONGS, timing });
@@ -46,16 +43,16 @@ describe.each(PROTOCOLS)('%s protocol', (protocol) => {
   test('the banner stays through an automatic retry, and goes when it succeeds', async () => {
     const { desktop } = await launchOfflineHome(protocol);
     const banner = screen.getByText(OFFLINE_TITLE);
-    const hold = desktop.faults.add({ type: 'hold', ...STATUS });
+    const hold = desktop.faults.add({ type: 'hold', ...STATUS_ROUTE });
 
-    skipTime();
+    fireManualTimers();
     await hold.matched;
 
     expect(banner).toBeOnTheScreen();
     expect(await findButton('Reconnect')).not.toBeBusy();
     expect(screen.queryByText('Connecting…')).not.toBeOnTheScreen();
     hold.release();
-    await screen.findByText(/^Connected to/);
+    await findConnectedStatus();
     expect(banner).not.toBeOnTheScreen();
   });
 
@@ -64,7 +61,7 @@ describe.each(PROTOCOLS)('%s protocol', (protocol) => {
 
     device.setNetworkConnected(true);
 
-    expect(await screen.findByText(/^Connected to/)).toBeOnTheScreen();
+    expect(await findConnectedStatus()).toBeOnTheScreen();
   });
 
   test('the background has no poll or socket, and the foreground catches up at once', async () => {
@@ -72,7 +69,7 @@ describe.each(PROTOCOLS)('%s protocol', (protocol) => {
 
     setAppState('background');
     await waitFor(() => expect(desktop.getOpenSocketCount()).toBe(0));
-    expect(skipTime()).toBe(0);
+    expect(fireManualTimers()).toBe(0);
     desktop.operator.showSong('Beta');
     setAppState('active');
 
@@ -104,7 +101,7 @@ describe.each(PROTOCOLS)('%s protocol', (protocol) => {
 
   test('a relaunch while offline lists the saved songs with their songbooks', async () => {
     const { desktop, device } = await launchHome(protocol);
-    await waitForCachedText('Gamma');
+    await waitForStoredText('Gamma');
     await waitForPolls(desktop);
     screen.unmount();
     await desktop.stop();
@@ -126,7 +123,7 @@ test('Reconnect turns the grey indicator green', async () => {
 
   await tap('Reconnect');
 
-  await screen.findByText(/^Connected to/);
+  await findConnectedStatus();
   expect(screen.getByTestId('connection-indicator')).toHaveStyle(onlineStyle);
 });
 
@@ -134,16 +131,16 @@ test('a return to the foreground reconnects without waiting for the retry', asyn
   await launchOfflineHome('revision');
 
   setAppState('background');
-  expect(skipTime()).toBe(0);
+  expect(fireManualTimers()).toBe(0);
   setAppState('active');
 
-  expect(await screen.findByText(/^Connected to/)).toBeOnTheScreen();
+  expect(await findConnectedStatus()).toBeOnTheScreen();
 });
 
 test('one failed poll shows no banner, and the second does', async () => {
   const { desktop } = await launchHome('revision');
-  desktop.faults.add({ type: 'refuse', ...STATUS, once: true });
-  const secondPoll = desktop.faults.add({ type: 'hold', ...STATUS });
+  desktop.faults.add({ type: 'refuse', ...STATUS_ROUTE, once: true });
+  const secondPoll = desktop.faults.add({ type: 'hold', ...STATUS_ROUTE });
 
   await secondPoll.matched;
   expect(screen.queryByText(OFFLINE_TITLE)).not.toBeOnTheScreen();

@@ -13,15 +13,16 @@ import {
   getButtonLabels,
   tap,
   waitForButtonLabels,
+  waitUntilOnline,
 } from '../../support/userActions';
 import { launchSongList, SONG_LABELS, SONG_ROW, SONGS } from '../songs/support';
-import { MANUAL_DELAY_MS, OFFLINE_TITLE, skipTime, waitUntilOnline } from './support';
+import { fireManualTimers, MANUAL_DELAY_MS, OFFLINE_TITLE } from './support';
 
-const SONG_LIST = { path: '/api/songs' };
-const UNREADABLE = /^The answer couldn’t be read/;
-const SERVER_ERROR = 'The computer reported an error.';
-const TIMEOUT = 'The computer took too long to answer.';
-const DELTA = buildSong({ number: '4', title: 'Delta' });
+const SONG_LIST_ROUTE = { path: '/api/songs' };
+const UNREADABLE_MESSAGE = /^The answer couldn’t be read/;
+const SERVER_ERROR_MESSAGE = 'The computer reported an error.';
+const TIMEOUT_MESSAGE = 'The computer took too long to answer.';
+const ADDED_SONG = buildSong({ number: '4', title: 'Delta' });
 
 /** Resolves once no load is running, so that the next request for the list is the test's. */
 async function launchLoadedList(protocol) {
@@ -37,25 +38,25 @@ function pullToRefresh() {
 
 function createSongListFault(protocol, songs) {
   const list = protocol === 'revision' ? songs : { 'song-book': [{ 'book-name': 'A', songs }] };
-  return { type: 'respond', status: 200, body: JSON.stringify(list), ...SONG_LIST } as const;
+  return { type: 'respond', status: 200, body: JSON.stringify(list), ...SONG_LIST_ROUTE } as const;
 }
 
 describe.each(PROTOCOLS)('%s protocol', (protocol) => {
   test('each bad answer to a reload names its cause and keeps the saved list', async () => {
     const { desktop } = await launchLoadedList(protocol);
-    // Neighbours differ in their message, so that a toast cannot be the previous one.
+    // Adjacent cases differ in their message, so that a toast cannot be the previous one.
     const cases = [
-      [{ type: 'truncateBody' }, UNREADABLE],
-      [{ type: 'respond', status: 200, body: 'Internal server error' }, SERVER_ERROR],
-      [{ type: 'loginPage' }, UNREADABLE],
+      [{ type: 'truncateBody' }, UNREADABLE_MESSAGE],
+      [{ type: 'respond', status: 200, body: 'Internal server error' }, SERVER_ERROR_MESSAGE],
+      [{ type: 'loginPage' }, UNREADABLE_MESSAGE],
       [{ type: 'oversized' }, /more than 64 MB/],
-      [{ type: 'redirect' }, UNREADABLE],
+      [{ type: 'redirect' }, UNREADABLE_MESSAGE],
       [createSongListFault(protocol, Array(100_001).fill({})), /more than 100,000 songs/],
     ] as const;
 
     for (const [fault, message] of cases) {
       desktop.faults.removeAll();
-      desktop.faults.add({ ...fault, ...SONG_LIST });
+      desktop.faults.add({ ...fault, ...SONG_LIST_ROUTE });
       pullToRefresh();
       expect(await screen.findByText(message)).toBeOnTheScreen();
       expect(getButtonLabels(SONG_ROW)).toEqual(SONG_LABELS);
@@ -65,17 +66,17 @@ describe.each(PROTOCOLS)('%s protocol', (protocol) => {
 
   test('a stalled load that times out after a newer one succeeded shows no error', async () => {
     const { desktop } = await launchLoadedList(protocol);
-    const stall = desktop.faults.add({ type: 'stall', ...SONG_LIST, once: true });
+    const stall = desktop.faults.add({ type: 'stall', ...SONG_LIST_ROUTE, once: true });
     pullToRefresh();
     await stall.matched;
-    desktop.operator.addSong(DELTA);
+    desktop.operator.addSong(ADDED_SONG);
     pullToRefresh();
     await waitForButtonLabels(/^4/, ['4, Delta, Hymnal']);
 
-    skipTime();
+    fireManualTimers();
     await waitForPolls(desktop);
 
-    expect(screen.queryByText(TIMEOUT)).not.toBeOnTheScreen();
+    expect(screen.queryByText(TIMEOUT_MESSAGE)).not.toBeOnTheScreen();
     expect(screen.getByText('4 songs')).toBeOnTheScreen();
     expect(getButtonLabels(SONG_ROW)).toHaveLength(4);
   });
@@ -93,11 +94,11 @@ describe.each(PROTOCOLS)('%s protocol', (protocol) => {
 
 test('a new visit replaces a load that stalled on the previous one', async () => {
   const { desktop } = await launchLoadedList('revision');
-  const stall = desktop.faults.add({ type: 'stall', ...SONG_LIST, once: true });
+  const stall = desktop.faults.add({ type: 'stall', ...SONG_LIST_ROUTE, once: true });
   await tap('Back');
   await tap('Songs');
   await stall.matched;
-  desktop.operator.addSong(DELTA);
+  desktop.operator.addSong(ADDED_SONG);
 
   await tap('Back');
   await tap('Songs');
@@ -108,17 +109,17 @@ test('a new visit replaces a load that stalled on the previous one', async () =>
 
 test('a visit whose load succeeds does not repeat the error of the previous visit', async () => {
   const { desktop } = await launchLoadedList('revision');
-  desktop.faults.add({ type: 'respond', status: 500, ...SONG_LIST, once: true });
+  desktop.faults.add({ type: 'respond', status: 500, ...SONG_LIST_ROUTE, once: true });
   pullToRefresh();
-  await screen.findByText(SERVER_ERROR);
+  await screen.findByText(SERVER_ERROR_MESSAGE);
   await tap('Back');
   Toast.hide();
-  await waitFor(() => expect(screen.queryByText(SERVER_ERROR)).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByText(SERVER_ERROR_MESSAGE)).not.toBeOnTheScreen());
 
   await tap('Songs');
 
   await screen.findByText('3 songs');
-  expect(screen.queryByText(SERVER_ERROR)).not.toBeOnTheScreen();
+  expect(screen.queryByText(SERVER_ERROR_MESSAGE)).not.toBeOnTheScreen();
 });
 
 test('one malformed song and unknown fields do not hide the library', async () => {
@@ -139,7 +140,7 @@ test('a half-open socket is replaced, and the strip catches up', async () => {
   desktop.operator.showSong('Beta');
 
   await waitFor(() => {
-    if (desktop.getOpenSocketCount() === 0) skipTime();
+    if (desktop.getOpenSocketCount() === 0) fireManualTimers();
     expect(screen.getByLabelText(/^Now showing: Beta/)).toBeOnTheScreen();
   });
 });
@@ -169,13 +170,13 @@ test.each([
 
 test('a body that stalls after its headers times out and keeps the saved list', async () => {
   const { desktop } = await launchLoadedList('companion');
-  const stall = desktop.faults.add({ type: 'stallBody', ...SONG_LIST });
+  const stall = desktop.faults.add({ type: 'stallBody', ...SONG_LIST_ROUTE });
 
   pullToRefresh();
   await stall.matched;
-  skipTime();
+  fireManualTimers();
 
-  expect(await screen.findByText(TIMEOUT)).toBeOnTheScreen();
+  expect(await screen.findByText(TIMEOUT_MESSAGE)).toBeOnTheScreen();
   expect(getButtonLabels(SONG_ROW)).toEqual(SONG_LABELS);
 });
 
@@ -185,7 +186,7 @@ test('a sign-in page in place of the status goes offline and keeps the list', as
   const fault = desktop.faults.add({ type: 'loginPage' });
 
   await screen.findByText(OFFLINE_TITLE);
-  expect(screen.getByText(UNREADABLE)).toBeOnTheScreen();
+  expect(screen.getByText(UNREADABLE_MESSAGE)).toBeOnTheScreen();
   expect(getButtonLabels(SONG_ROW)).toEqual(SONG_LABELS);
   fault.remove();
   await waitUntilOnline();

@@ -1,9 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
-
 export const OFFLINE_TITLE = 'You’re offline';
 
-/** Longer than any test, so such a timer fires only through `skipTime`. */
+/** Longer than any test, so such a timer fires only through `fireManualTimers`. */
 export const MANUAL_DELAY_MS = 60_000;
 
 const pendingTimers = new Map<unknown, { callback: () => void; delayMs: number }>();
@@ -30,21 +27,10 @@ beforeEach(() => {
 });
 
 /** Fires the app's pending timers whose delay is about `MANUAL_DELAY_MS`, and counts them. */
-export function skipTime() {
+export function fireManualTimers() {
   const dueTimers = [...pendingTimers.values()].filter(
     ({ delayMs }) => delayMs > MANUAL_DELAY_MS / 2 && delayMs <= MANUAL_DELAY_MS,
   );
   dueTimers.forEach(({ callback }) => callback());
   return dueTimers.length;
-}
-
-export async function waitForCachedText(text: string) {
-  await waitFor(async () => {
-    const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    expect(JSON.stringify(rows)).toContain(text);
-  });
-}
-
-export async function waitUntilOnline() {
-  await waitFor(() => expect(screen.getByLabelText('Clear screen')).toBeEnabled());
 }

@@ -1,18 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { generatePictureFolders } from '../../../dev/fixtures/generateLibrary';
 import { TEST_API_KEY } from '../../../dev/fixtures/testApiKey';
 import { waitForPolls } from '../../support/launchApp';
 import { expectProjected } from '../../support/projectorState';
 import { launchWithSmallLibrary } from '../../support/smallLibrary';
-import { readStoredText } from '../../support/storedText';
+import { readStoredText, waitForStoredText } from '../../support/storedText';
 import { findButton, findNowShowing, tap } from '../../support/userActions';
-import { finishImage, getImages, loadAllImages, queryImageOf } from './remoteImages';
+import { setWindowSize } from '../../support/windowSize';
+import { emitImageEvent, getImages, loadAllImages, queryImageOf } from './remoteImages';
 
 beforeAll(() => {
   // Three columns of square cells, as on a phone.
-  const window = { width: 390, height: 844, scale: 3, fontScale: 1 };
-  Dimensions.set({ window, screen: window });
+  setWindowSize(390, 844);
   const measureLayout = jest.requireMock(
     '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
   );
@@ -32,19 +31,26 @@ function queryThumbnail(fileName: string) {
   return queryImageOf(screen.getByLabelText(fileName));
 }
 
-test('an image carries the access key in a header and stays in memory, at cell size', async () => {
+test('an image carries the access key in a header, not in its URL', async () => {
   await openGrid('companion', { apiKey: TEST_API_KEY });
 
-  const { source, cachePolicy, enforceEarlyResizing } = queryThumbnail('a.jpg').props;
+  const { source } = queryThumbnail('a.jpg').props;
 
   expect(source.headers).toMatchObject({ 'X-Api-Key': TEST_API_KEY });
   expect(source.uri).not.toContain(TEST_API_KEY);
   expect((await fetch(source.uri, { headers: source.headers })).status).toBe(200);
+});
+
+test('an image is cached in memory only, at cell size', async () => {
+  await openGrid('companion', { apiKey: TEST_API_KEY });
+
+  const { cachePolicy, enforceEarlyResizing } = queryThumbnail('a.jpg').props;
+
   expect({ cachePolicy, enforceEarlyResizing }).toEqual({
     cachePolicy: 'memory',
     enforceEarlyResizing: true,
   });
-  await waitFor(async () => expect(await readStoredText()).toContain('tent.jpg'));
+  await waitForStoredText('tent.jpg');
   expect(await readStoredText()).not.toMatch(new RegExp(`JFIF|/9j/|${TEST_API_KEY}`));
 });
 
@@ -53,10 +59,10 @@ test('two images load at a time, and each one that ends starts another', async (
   await findButton('tent.jpg');
   expect(getImages()).toHaveLength(2);
 
-  finishImage(queryThumbnail('a.jpg'));
+  emitImageEvent(queryThumbnail('a.jpg'));
   expect(getImages()).toHaveLength(3);
 
-  finishImage(queryThumbnail('b.jpg'), 'onError');
+  emitImageEvent(queryThumbnail('b.jpg'), 'onError');
   expect(queryThumbnail('d.jpg')).toBeDefined();
   expect(queryThumbnail('fire.jpg')).toBeUndefined();
 });
@@ -89,7 +95,7 @@ test('projecting a picture of a folder that is not open does not load its previe
 
 test('a failed image offers a retry, which loads it again without opening the picture', async () => {
   await openGrid('revision');
-  finishImage(queryThumbnail('a.jpg'), 'onError');
+  emitImageEvent(queryThumbnail('a.jpg'), 'onError');
   loadAllImages();
   expect(queryThumbnail('a.jpg')).toBeUndefined();
 

@@ -107,16 +107,25 @@ test('the preview of a deleted picture says that it is gone, and leads back to t
   expect(screen.queryByLabelText('b.jpg')).toBeNull();
 });
 
-test('the preview stops at the ends of its folder, and ignores a short swipe', async () => {
+test('the preview stops at the end of its folder', async () => {
   await launchWithSmallLibrary('revision');
   await openPreview('c.jpg');
 
   await tap('Next picture');
   swipePreview(-120);
-  swipePreview(20);
 
   expect(screen.getByRole('heading', { name: 'd.jpg' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Next picture')).toBeDisabled();
+});
+
+test('the preview ignores a short swipe', async () => {
+  await launchWithSmallLibrary('revision');
+  await openPreview('c.jpg');
+  await findButton('Next picture');
+
+  swipePreview(20);
+
+  expect(screen.getByRole('heading', { name: 'c.jpg' })).toBeOnTheScreen();
 });
 
 test('a folder that a restarted desktop forgot is no longer offered, and nothing is shown', async () => {

@@ -14,7 +14,7 @@ export function queryImageOf(element) {
   return getImages(frame)[0];
 }
 
-export function finishImage(image, event: 'onLoad' | 'onError' = 'onLoad') {
+export function emitImageEvent(image, event: 'onLoad' | 'onError' = 'onLoad') {
   act(() => image.props[event]({}));
 }
 

@@ -4,9 +4,9 @@ import { Profiler } from 'react';
 import { App } from '../../../App';
 import type { MockDesktopServer } from '../../../dev/desktop/MockDesktopServer';
 import type { Protocol } from '../../../dev/desktop/options';
-import { writeConnectionSettings } from '../../../src/services/storage/connectionSettings';
 import type { TimingSettings } from '../../../src/types/connection';
 import { createMockDeviceServices } from '../../support/createMockDeviceServices';
+import { saveDesktopAddress } from '../../support/saveDesktopAddress';
 
 /** The keys of all AsyncStorage writes so far. */
 export function getWrittenKeys() {
@@ -21,14 +21,7 @@ export async function launchProfiledApp(
   onCommit = () => {},
 ) {
   const { deviceServices } = createMockDeviceServices();
-  await writeConnectionSettings(deviceServices.secureStorage, {
-    host: desktop.getHost(),
-    port: desktop.getPort(protocol),
-    apiKey: null,
-    deviceId: 'verger-profile',
-    lastConnectedAt: new Date().toISOString(),
-    serverName: null,
-  });
+  await saveDesktopAddress(deviceServices, desktop, protocol);
   return render(
     <Profiler id="app" onRender={onCommit}>
       <App deviceServices={deviceServices} timing={timing} />

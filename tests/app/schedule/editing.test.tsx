@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchConnectedApp, PROTOCOLS } from '../../support/launchApp';
 import { openDrawer, performRowAction } from '../../support/scheduleDrawer';
-import { openSong, tap, typeSearch } from '../../support/userActions';
+import { launchWithSmallLibrary } from '../../support/smallLibrary';
+import { addToSchedule, openSong, tap, typeSearch } from '../../support/userActions';
 import {
   buildSongRows,
   CONFLICT_MESSAGE,
@@ -15,33 +16,46 @@ import {
   WITHOUT_POLL,
 } from './support';
 
-async function addToSchedule(title: string) {
-  await tap('Add to schedule');
-  expect(await screen.findByText(`Added to schedule: ${title}`)).toBeOnTheScreen();
-}
-
 describe.each(PROTOCOLS)('%s protocol', (protocol) => {
-  test('each kind is appended with a toast, also as a duplicate', async () => {
-    await launchConnectedApp(protocol, { schedule: buildSongRows([FIRST]) });
-
+  test('Add to schedule appends each kind with a toast, and projects nothing', async () => {
+    const { desktop } = await launchWithSmallLibrary(protocol, { schedule: [] });
     await tap('Quick find');
-    await typeSearch(FIRST);
-    await tap(/^12, Amazing Grace/);
-    await addToSchedule(FIRST);
+
+    await typeSearch('jn 1 2-3');
+    await addToSchedule('John 1:2–3');
+    await typeSearch('beta');
+    await tap(/^8, Beta/);
+    await addToSchedule('Beta');
     await tap('Back');
-    await typeSearch('John 3:16');
-    await addToSchedule('John 3:16');
-    await typeSearch('Welcome and');
-    await tap(/^Welcome and Notices/);
-    await addToSchedule('Welcome and Notices');
+    await typeSearch('sermon');
+    await tap('Sermon, 7 slides');
+    await addToSchedule('Sermon');
     await tap('Back');
     await tap('Back');
     await tap('Pictures');
-    await tap('Twilight.jpg');
-    await addToSchedule('Twilight.jpg');
-    await openDrawer();
+    await tap('b.jpg');
+    await addToSchedule('b.jpg');
 
-    await expectRowTitles([FIRST, FIRST, 'John 3:16', 'Welcome and Notices', 'Twilight.jpg']);
+    expect(desktop.getSchedule()).toMatchObject([
+      { type: 'bible', fields: { bookName: 'John', chapter: 1, verseRange: '2-3' } },
+      { type: 'song', title: 'Beta' },
+      { type: 'presentation', title: 'Sermon' },
+      { type: 'picture', fields: { imagePath: 'D:\\Media\\Harvest\\b.jpg' } },
+    ]);
+    expect(desktop.getScreenHistory()).toEqual([]);
+    await openDrawer();
+    await expectRowTitles([expect.stringMatching(/^John 1:2[-–]3$/), 'Beta', 'Sermon', 'b.jpg']);
+  });
+
+  test('a song that is already scheduled is appended again', async () => {
+    const schedule = buildSongRows(['Alpha']);
+    await launchWithSmallLibrary(protocol, { schedule });
+    await openSong('alpha', /^7, Alpha/);
+
+    await addToSchedule('Alpha');
+
+    await openDrawer();
+    await expectRowTitles(['Alpha', 'Alpha']);
   });
 
   test('two quick Remove actions remove both rows without a conflict', async () => {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { PROTOCOLS } from '../../support/launchApp';
+import { PROTOCOLS, waitForPolls } from '../../support/launchApp';
 import {
   getDrawer,
   getScheduleRows,
@@ -8,6 +8,7 @@ import {
   performRowAction,
 } from '../../support/scheduleDrawer';
 import {
+  CONFLICT_MESSAGE,
   expectRowTitles,
   FIRST,
   getActionLabels,
@@ -83,6 +84,18 @@ test('a drag that starts after the finger has lifted does not freeze the list', 
   desktop.operator.removeScheduleRow(0);
 
   await expectRowTitles([SECOND, THIRD]);
+});
+
+test('a desktop change that is polled during a drag ends the drag as a conflict', async () => {
+  const { desktop } = await launchWithOpenDrawer('revision');
+  fireEvent(getScheduleRows()[0], 'dragBegin', 0);
+  desktop.operator.moveScheduleRow(2, 0);
+  await waitForPolls(desktop);
+
+  fireEvent(getScheduleRows()[0], 'dragEnd', { from: 0, to: 1 });
+
+  expect(await screen.findByText(CONFLICT_MESSAGE)).toBeOnTheScreen();
+  await expectRowTitles([THIRD, FIRST, SECOND]);
 });
 
 test.each([

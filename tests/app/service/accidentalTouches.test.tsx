@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { expectNoCommand, expectProjected, holdCommands } from '../../support/projectorState';
 import {
   findScheduleRow,
+  getScheduleLabels,
   getScheduleRows,
   openDrawer,
   performRowAction,
@@ -19,7 +20,7 @@ import {
 const realPerformance = globalThis.performance;
 let nowMs = 0;
 
-// The guard's clock stands still until a test advances it, however slow the machine is.
+// The guard's clock is mocked, so only `advanceClock` changes it, however slow the machine is.
 beforeEach(() => {
   globalThis.performance = Object.create(realPerformance, { now: { value: () => nowMs } });
 });
@@ -33,11 +34,11 @@ function advanceClock() {
 }
 
 /** The capture phase of React Native's responder negotiation, which `fireEvent` skips. */
-function receivesTouch(element) {
+function canReceiveTouch(element) {
   if (!element) return true;
   return (
     !element.props.onStartShouldSetResponderCapture?.({ nativeEvent: { touches: [{}] } }) &&
-    receivesTouch(element.parent)
+    canReceiveTouch(element.parent)
   );
 }
 
@@ -46,9 +47,9 @@ test('a double tap on a song row cannot project the section that opens under it'
   await openSong('alpha', /^7, Alpha/);
   const section = await findButton(/^Verse 1,/);
 
-  expect(receivesTouch(section)).toBe(false);
+  expect(canReceiveTouch(section)).toBe(false);
   advanceClock();
-  expect(receivesTouch(section)).toBe(true);
+  expect(canReceiveTouch(section)).toBe(true);
 });
 
 test('a double tap on Up next cannot project the row after it', async () => {
@@ -58,7 +59,7 @@ test('a double tap on Up next cannot project the row after it', async () => {
 
   await tap('Project Sermon');
 
-  expect(receivesTouch(await findButton('Project Notices'))).toBe(false);
+  expect(canReceiveTouch(await findButton('Project Notices'))).toBe(false);
 });
 
 test('a double tap on the range bar cannot project the verse under it', async () => {
@@ -71,7 +72,7 @@ test('a double tap on the range bar cannot project the verse under it', async ()
 
   await tap('Add to schedule');
 
-  expect(receivesTouch(await findButton(/^Verse 5,/))).toBe(false);
+  expect(canReceiveTouch(await findButton(/^Verse 5,/))).toBe(false);
 });
 
 test('a tap meant for Reconnect cannot reach the control that replaces the banner', async () => {
@@ -83,7 +84,7 @@ test('a tap meant for Reconnect cannot reach the control that replaces the banne
 
   await desktop.start();
 
-  expect(receivesTouch(await findButton('Add to schedule'))).toBe(false);
+  expect(canReceiveTouch(await findButton('Add to schedule'))).toBe(false);
 });
 
 test('a double tap on Remove cannot project the row that moves up', async () => {
@@ -93,9 +94,10 @@ test('a double tap on Remove cannot project the row that moves up', async () => 
   advanceClock();
 
   await performRowAction(0, 'remove');
-  await waitFor(() => expect(getScheduleRows()).toHaveLength(3));
+  // Labels, because a failed matcher takes seconds to format elements on each retry.
+  await waitFor(() => expect(getScheduleLabels()).toHaveLength(3));
 
-  expect(receivesTouch(getScheduleRows()[0])).toBe(false);
+  expect(canReceiveTouch(getScheduleRows()[0])).toBe(false);
 });
 
 test('a sideways drag across a section does not project it', async () => {

@@ -4,7 +4,13 @@ import { setAppState } from '../../support/appState';
 import { getCommandPaths, PROTOCOLS } from '../../support/launchApp';
 import { expectProjected, holdCommands } from '../../support/projectorState';
 import { launchWithSmallLibrary } from '../../support/smallLibrary';
-import { findButton, findNowShowing, tap } from '../../support/userActions';
+import {
+  addToSchedule,
+  findButton,
+  findNowShowing,
+  openSong,
+  tap,
+} from '../../support/userActions';
 
 describe.each(PROTOCOLS)('%s protocol', (protocol) => {
   test('after the phone was locked, the strip shows the true position and Next continues from it', async () => {
@@ -106,4 +112,24 @@ test('a screen reader hears each change of the live item once', async () => {
       'Nothing on screen.',
     ]),
   );
+});
+
+test('a screen reader hears the toast of an added item', async () => {
+  await launchWithSmallLibrary('revision');
+  await openSong('beta', /^8, Beta/);
+
+  await addToSchedule('Beta');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Added to schedule: Beta',
+  );
+});
+
+test('the app stays online under a system dialog or the notification shade', async () => {
+  const { desktop } = await launchWithSmallLibrary('revision');
+
+  setAppState('inactive');
+  desktop.operator.showSong('Alpha');
+
+  expect(await findNowShowing('Alpha')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { GOSPEL_ASSURANCE } from '../../../dev/fixtures/songs/gospelAssurance';
 import { launchApp, PROTOCOLS, waitForPolls } from '../../support/launchApp';
 import { expectProjected } from '../../support/projectorState';
 import { launchWithSmallLibrary } from '../../support/smallLibrary';
-import { readStoredText } from '../../support/storedText';
+import { waitForStoredText } from '../../support/storedText';
 import { findButton, getButtonLabels, openSong, tap, typeSearch } from '../../support/userActions';
 
 const LYRICS_ROUTE = { method: 'GET', path: /^\/api\/songs\/[^/]+$/ };
@@ -70,8 +70,8 @@ describe('Download all lyrics', () => {
     return app;
   }
 
-  /** Lets two songs through, and resolves while the request for the third is held. */
-  async function downloadHalf(desktop) {
+  /** Starts the download, and resolves while the request for the third song is held. */
+  async function downloadUntilThirdRequest(desktop) {
     const thirdRequest = desktop.faults.add({ type: 'hold', path: '/api/songs/3' });
     await tap('Download all lyrics');
     await thirdRequest.matched;
@@ -86,7 +86,7 @@ describe('Download all lyrics', () => {
     const { desktop } = await searchMissingLyrics();
     expect(getRequestedNumbers(desktop)).toEqual([]);
 
-    const thirdRequest = await downloadHalf(desktop);
+    const thirdRequest = await downloadUntilThirdRequest(desktop);
     await waitForPolls(desktop);
 
     expect(getRequestedNumbers(desktop)).toEqual([1, 2, 3]);
@@ -100,7 +100,7 @@ describe('Download all lyrics', () => {
 
   test('it stops on Cancel without an error, and resumes with the missing songs', async () => {
     const { desktop, device } = await searchMissingLyrics();
-    const thirdRequest = await downloadHalf(desktop);
+    const thirdRequest = await downloadUntilThirdRequest(desktop);
 
     await tap('Cancel');
     await screen.findByText(/^The lyrics of 2 songs/);
@@ -114,11 +114,11 @@ describe('Download all lyrics', () => {
 
   test('lyrics fetched before the connection dropped are found and opened offline after a relaunch', async () => {
     const { desktop, device } = await searchMissingLyrics();
-    await downloadHalf(desktop);
+    await downloadUntilThirdRequest(desktop);
     await desktop.stop();
     await screen.findByText('You’re offline');
     expect(await screen.findByLabelText('Download all lyrics')).toBeDisabled();
-    await waitFor(async () => expect(await readStoredText()).toContain('Chorus of Beta'));
+    await waitForStoredText('Chorus of Beta');
     screen.unmount();
 
     launchApp({ device });

@@ -5,6 +5,7 @@ import { expectNoCommand, expectProjected } from '../../support/projectorState';
 import { launchWithSmallLibrary } from '../../support/smallLibrary';
 import {
   findButton,
+  findConnectedStatus,
   findNowShowing,
   getButtonLabels,
   tap,
@@ -95,7 +96,7 @@ test('Shown earlier is empty again after a relaunch', async () => {
   screen.unmount();
 
   launchApp({ device });
-  await screen.findByText(/^Connected to/);
+  await findConnectedStatus();
   await tap('Quick find');
 
   expect(await screen.findByText('Find anything fast')).toBeOnTheScreen();

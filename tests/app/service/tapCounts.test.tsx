@@ -6,9 +6,9 @@ import { findButton, findNowShowing, tap, typeSearch } from '../../support/userA
 
 const pressSpy = jest.spyOn(fireEvent, 'press');
 
-async function countTaps(performJob: () => Promise<unknown>) {
+async function countTaps(performTask: () => Promise<unknown>) {
   pressSpy.mockClear();
-  await performJob();
+  await performTask();
   return pressSpy.mock.calls.length;
 }
 

@@ -68,7 +68,7 @@ describe('typing an address', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a port from 1 to 65535.');
   });
 
-  test('each field has its keyboard, and Save and other buttons work while it is open', async () => {
+  test('each field has its keyboard, without autocorrection', async () => {
     launchApp();
     await tap(/^Access key/);
 
@@ -80,7 +80,14 @@ describe('typing an address', () => {
       { ...literalInput, keyboardType: 'number-pad' },
       { ...literalInput, keyboardType: 'ascii-capable' },
     ]);
-    expect(findScrollView(fields[0]).props.keyboardShouldPersistTaps).toBe('handled');
+  });
+
+  test('Save and the other buttons work while the keyboard is open', async () => {
+    launchApp();
+
+    const hostField = await screen.findByLabelText('Host');
+
+    expect(findScrollView(hostField).props.keyboardShouldPersistTaps).toBe('handled');
     expect(findScrollView(await findButton('Save'))).toBeNull();
   });
 });
@@ -148,6 +155,20 @@ describe('Scan code', () => {
     expect(await screen.findByText('Version 26.18.77')).toBeOnTheScreen();
     expect(getAddressFields()).toEqual([desktop.getHost(), String(desktop.getPort('companion'))]);
     expect(screen.getByLabelText('Access key, A key is entered')).toBeOnTheScreen();
+  });
+
+  test('a code without a key keeps the key that was typed for the same host', async () => {
+    const desktop = await startDesktop({ ...EMPTY_LIBRARY, apiKey: TEST_API_KEY });
+    const device = launchApp({ device: createMockDeviceServices({ cameraPermission: 'granted' }) });
+    await typeInField('Host', desktop.getHost());
+    await tap(/^Access key/);
+    await typeInField('Access key', TEST_API_KEY);
+    await tap('Scan code');
+    await screen.findByTestId('qr-scanner');
+
+    device.emitScannedCode(createQrLink(desktop).replace(/&apikey=.*/, ''));
+
+    expect(await screen.findByText('Version 26.18.77')).toBeOnTheScreen();
   });
 
   test('a denial offers the phone’s settings, and the camera opens on return', async () => {

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import appConfig from '../../../app.json';
 import { buildSong } from '../../../dev/fixtures/builders';
 import { TEST_API_KEY } from '../../../dev/fixtures/testApiKey';
+import { pressAndroidBack } from '../../support/androidBack';
 import {
   EMPTY_LIBRARY,
   launchApp,
@@ -10,24 +11,28 @@ import {
   startDesktop,
   waitForPolls,
 } from '../../support/launchApp';
-import { findNowShowing, tap, typeInField, waitForButtonLabels } from '../../support/userActions';
-import { waitForCachedText, waitUntilOnline } from '../connection/support';
+import { launchWithSmallLibrary } from '../../support/smallLibrary';
+import { waitForStoredText } from '../../support/storedText';
+import {
+  findConnectedStatus,
+  findNowShowing,
+  tap,
+  typeInField,
+  waitForButtonLabels,
+  waitUntilOnline,
+} from '../../support/userActions';
 import { SONG_ROW } from '../songs/support';
-import { getAddressFields, launchSettings, pressAndroidBack, typeAddress } from './support';
+import { getAddressFields, launchSettings, typeAddress } from './support';
 
 const DISCARD_TITLE = 'Discard your changes?';
 const STORAGE_ERROR = /^The phone couldn’t save this change/;
-
-function findHome() {
-  return screen.findByText(/^Connected to/);
-}
 
 describe.each(PROTOCOLS)('%s protocol', (protocol) => {
   test('a changed host shows no song or live state of the old one, and gets no key', async () => {
     const { desktop: oldDesktop } = await launchSettings(protocol, { apiKey: TEST_API_KEY });
     oldDesktop.operator.showSong('Alpha');
     await findNowShowing('Alpha');
-    await waitForCachedText('Gamma');
+    await waitForStoredText('Gamma');
     const songs = [buildSong({ number: '9', title: 'Omega' })];
     const desktop = await startDesktop({ ...EMPTY_LIBRARY, songs }, { host: '127.0.0.2' });
     const hold = desktop.faults.add({ type: 'hold', path: '/api/songs' });
@@ -58,8 +63,10 @@ test('About shows the version, the last connection, the desktop’s id for the p
 });
 
 test('Forget this computer erases the settings, the key and the saved lists', async () => {
-  const { desktop, device } = await launchSettings('companion', { apiKey: TEST_API_KEY });
-  await waitForCachedText('Gamma');
+  const { desktop, device } = await launchWithSmallLibrary('companion', { apiKey: TEST_API_KEY });
+  // Settings never reads the picture list, so no read drops it as another desktop's.
+  await waitForStoredText('tent.jpg');
+  await tap('Settings');
 
   await tap('Forget this computer');
   await tap('Forget');
@@ -81,7 +88,7 @@ test('Back asks before dropping an edit: Cancel keeps it, and Discard leaves', a
   await tap('Back');
   await tap('Discard');
 
-  await findHome();
+  await findConnectedStatus();
   expect(screen.queryByText(DISCARD_TITLE)).not.toBeOnTheScreen();
   await tap('Settings');
   expect(getAddressFields()[0]).toBe(desktop.getHost());
@@ -93,7 +100,7 @@ test('saving the same address in another spelling returns to Home without a ques
 
   await tap('Save');
 
-  await findHome();
+  await findConnectedStatus();
   expect(screen.queryByText(DISCARD_TITLE)).not.toBeOnTheScreen();
 });
 
@@ -107,7 +114,7 @@ test('Android’s back button closes a dialog, then the screen, then the app', a
   expect(screen.getByLabelText('Host')).toBeOnTheScreen();
   pressAndroidBack();
 
-  await findHome();
+  await findConnectedStatus();
   expect(pressAndroidBack()).toBe(false);
 });
 
@@ -144,7 +151,7 @@ test('a failed Forget is reported, and the next launch still connects', async ()
   await waitUntilOnline();
   screen.unmount();
   launchApp({ device });
-  expect(await findHome()).toBeOnTheScreen();
+  expect(await findConnectedStatus()).toBeOnTheScreen();
 });
 
 test('a screen that crashes offers a way back to Home, still connected', async () => {
@@ -160,5 +167,5 @@ test('a screen that crashes offers a way back to Home, still connected', async (
   consoleError.mockRestore();
   await tap('Back to Home');
 
-  expect(await findHome()).toBeOnTheScreen();
+  expect(await findConnectedStatus()).toBeOnTheScreen();
 });

@@ -10,7 +10,7 @@ import {
 } from '../../support/userActions';
 import { launchSongList, SONG_LABELS, SONG_ROW } from './support';
 
-const CARD = /^(Verse \d|Chorus|Bridge), /;
+const CARD_LABEL = /^(Verse \d|Chorus|Bridge), /;
 const CHORD_SONG = buildSong({
   title: 'Tide',
   lyrics:
@@ -34,13 +34,13 @@ async function openChordSong(protocol) {
 
 function waitForLiveCard(liveIndex: number | null) {
   return waitForButtonLabels(
-    CARD,
+    CARD_LABEL,
     CHORD_SONG_CARDS.map((label, index) => (index === liveIndex ? `${label}, Live` : label)),
   );
 }
 
 function tapCard(index: number) {
-  fireEvent.press(screen.getAllByLabelText(CARD)[index]);
+  fireEvent.press(screen.getAllByLabelText(CARD_LABEL)[index]);
 }
 
 describe.each(PROTOCOLS)('%s protocol', (protocol) => {
@@ -120,7 +120,7 @@ describe.each(PROTOCOLS)('%s protocol', (protocol) => {
 
     await tap(SONG_ROW);
 
-    await waitForButtonLabels(CARD, ['Bridge, Over the water']);
+    await waitForButtonLabels(CARD_LABEL, ['Bridge, Over the water']);
   });
 
   test('a tap is pending until the desktop confirms it, and a repeat sends nothing', async () => {
@@ -184,7 +184,7 @@ test('lyrics that fail to load name the cause, and Try again shows them', async 
   fault.remove();
   await tap('Try again');
 
-  await waitFor(() => expect(getButtonLabels(CARD)).toHaveLength(4));
+  await waitFor(() => expect(getButtonLabels(CARD_LABEL)).toHaveLength(4));
 });
 
 test('a 5xx answer to Project is reported once, and the app stays online', async () => {

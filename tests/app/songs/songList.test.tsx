@@ -10,6 +10,7 @@ import {
 } from '../../support/launchApp';
 import {
   findButton,
+  findConnectedStatus,
   findNowShowing,
   getButtonLabels,
   tap,
@@ -23,7 +24,7 @@ describe.each(PROTOCOLS)('%s protocol', (protocol) => {
     const desktop = await startDesktop({ ...EMPTY_LIBRARY, songs: SONGS });
     const fault = desktop.faults.add({ type: 'respond', status: 500, path: /^\/api\/song/ });
     await launchConfiguredApp(desktop, protocol);
-    await screen.findByText(/^Connected to/);
+    await findConnectedStatus();
     await tap('Songs');
     await waitForPolls(desktop);
     await screen.findByText('Couldn’t load this');
