@@ -27,7 +27,7 @@ export function NoticeToast(): ReactElement {
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <Toast
         config={TOAST_CONFIG}
-        topOffset={useSafeAreaInsets().top + spacing.xs}
+        topOffset={useSafeAreaInsets().top + spacing.sm}
         swipeable={false}
       />
     </View>

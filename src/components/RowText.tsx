@@ -28,7 +28,13 @@ export function RowText({ title, detail, excerpt, state, isMuted }: RowTextProps
         {title}
       </AppText>
       {excerpt !== undefined && (
-        <AppText variant="secondary" color="bodyForeground" numberOfLines={2} style={styles.text}>
+        <AppText
+          variant="secondary"
+          color="bodyForeground"
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxFontScale.title}
+          style={styles.text}
+        >
           {excerpt}
         </AppText>
       )}

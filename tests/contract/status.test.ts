@@ -82,6 +82,18 @@ describe.each(PROTOCOLS)('status over the %s API', (protocol) => {
     expect(getCommands()).toEqual([]);
   });
 
+  test('discards a status that was requested before a suspension', async () => {
+    const { desktop, client, events } = await connect(protocol);
+    const hold = desktop.faults.add({ type: 'holdResponse', path: '/api/status' });
+    const outcome = getOutcome(client.refreshStatus());
+    await hold.matched;
+    client.suspend();
+    events.length = 0;
+    hold.release();
+    expect(await outcome).toBe('cancelled');
+    expect(events).toEqual([]);
+  });
+
   test('forgets the live item when the desktop restarts', async () => {
     const { desktop, waitForLiveItem, getStatus } = await connect(protocol);
     desktop.operator.showVerse('John 3:16');

@@ -42,8 +42,12 @@ export class SceneDriver {
 
   /** Finds the button whose label is `label`, or begins with it and a comma. */
   getButton(label: string) {
-    // The last match, because a screen follows the schedule that a wide window keeps open.
-    return this.page.getByRole('button', { name: createPrefixPattern(label) }).last();
+    // A wide window keeps the schedule open, and its rows have the same titles.
+    const outsideSchedule = this.page.locator('button:not([data-testid="schedule-row"] *)');
+    return this.page
+      .getByRole('button', { name: createPrefixPattern(label) })
+      .and(outsideSchedule)
+      .first();
   }
 
   async tap(...labels: string[]) {

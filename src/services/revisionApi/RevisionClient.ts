@@ -31,6 +31,7 @@ export class RevisionClient implements DesktopClient {
   }
 
   suspend(): void {
+    this.screen.suspend();
     this.schedule.suspend();
   }
 

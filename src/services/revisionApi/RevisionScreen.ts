@@ -1,7 +1,7 @@
 import type { ProjectedItemRef, StepDirection } from '../../types/projection';
 import type { ScheduleItem } from '../../types/schedule';
 import type { ServerStatus } from '../../types/status';
-import { throwIfAborted } from '../desktop/cancellation';
+import { createCancellationError, throwIfAborted } from '../desktop/cancellation';
 import { CommandQueue } from '../desktop/CommandQueue';
 import { DesktopError } from '../desktop/DesktopError';
 import { parseStatusResponse } from '../desktop/detectProtocol';
@@ -18,6 +18,7 @@ export class RevisionScreen {
   private clock = 0;
   /** When the request that delivered `status` started and ended. */
   private statusRequest = { startTime: 0, endTime: 0 };
+  private suspensionTime = 0;
 
   constructor(
     private readonly http: HttpClient,
@@ -33,6 +34,11 @@ export class RevisionScreen {
       const status = parseStatusResponse(await this.http.getStatus(), 'revision', statusSchema);
       this.publishIfNewest(status, startTime);
     }
+  }
+
+  /** A status that is on its way now would pass for a current one when the app resumes. */
+  suspend(): void {
+    this.suspensionTime = ++this.clock;
   }
 
   projectItem(item: ProjectedItemRef, signal: AbortSignal): Promise<void> {
@@ -86,6 +92,7 @@ export class RevisionScreen {
 
   /** Of two requests that overlap, only the desktop knows which one it answered last. */
   private publishIfNewest(status: ServerStatus, startTime: number): boolean {
+    if (startTime < this.suspensionTime) throw createCancellationError();
     if (startTime < this.statusRequest.endTime) return false;
     this.status = status;
     this.statusRequest = { startTime, endTime: ++this.clock };

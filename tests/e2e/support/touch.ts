@@ -10,6 +10,8 @@ const STEP_DISTANCE = 12;
 const FRAME_MS = 16;
 // Longer than the velocity window, so that lifting the finger starts no fling.
 const REST_MS = 150;
+// Longer than `DoubleTapGuard` takes touches after the content has changed.
+export const REACTION_MS = 400;
 
 export async function getBox(locator: Locator) {
   const box = await locator.boundingBox();
@@ -36,6 +38,7 @@ export async function waitForStableCenter(locator: Locator) {
 /** Puts a finger down through the DevTools protocol; Playwright itself can only tap. */
 export async function startTouch(page: Page, target: Locator | Point) {
   let point = 'x' in target ? target : await waitForStableCenter(target);
+  await delay(REACTION_MS);
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point] });
 

@@ -1,3 +1,4 @@
+import { REACTION_MS } from '../../e2e/support/touch';
 import type { Scene, SceneDriver } from '../SceneDriver';
 
 async function typeReference(app: SceneDriver, reference: string) {
@@ -11,7 +12,11 @@ async function openChapter(app: SceneDriver, reference: string) {
 }
 
 async function selectRange(app: SceneDriver, fromVerse: number, toVerse: number) {
-  await app.getButton(app.t('bible.verse', { verse: fromVerse })).click({ delay: 900 });
+  const firstVerse = app.getButton(app.t('bible.verse', { verse: fromVerse }));
+  await firstVerse.waitFor();
+  await app.page.waitForTimeout(REACTION_MS);
+  await firstVerse.click({ delay: 1_500 });
+  await app.getButton(app.t('bible.cancelRange')).waitFor();
   await app.tap(app.t('bible.verse', { verse: toVerse }));
 }
 
