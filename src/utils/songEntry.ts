@@ -10,8 +10,6 @@ export interface SongEntry {
   title: string;
   /** The folded title without spaces. */
   compactTitle: string;
-  /** In code unit order: natural number order, then unnumbered songs by title. */
-  sortKey: string;
 }
 
 const SORTED_NUMBER_WIDTH = 10;
@@ -21,17 +19,23 @@ export function getNumberKey(foldedNumber: string): string {
   return foldedNumber.replace(/ (?=\D)|(\D) /g, '$1');
 }
 
+function getSongNumberKey(song: Song): string {
+  return getNumberKey(foldText(song.number ?? ''));
+}
+
+/** In code unit order, the keys give natural number order, then unnumbered songs by title. */
+export function getSortKey(song: Song): string {
+  const numberKey = getSongNumberKey(song);
+  if (numberKey === '') return `1${foldText(song.title)}`;
+  return `0${numberKey.replace(/\d+/g, (digits) => digits.padStart(SORTED_NUMBER_WIDTH, '0'))}`;
+}
+
 export function createSongEntry(song: Song): SongEntry {
-  const numberKey = getNumberKey(foldText(song.number ?? ''));
   const title = foldText(song.title);
-  const paddedNumber = numberKey.replace(/\d+/g, (digits) =>
-    digits.padStart(SORTED_NUMBER_WIDTH, '0'),
-  );
   return {
     song,
-    numberKey,
+    numberKey: getSongNumberKey(song),
     title: ` ${title}`,
     compactTitle: removeSpaces(title),
-    sortKey: numberKey === '' ? `1${title}` : `0${paddedNumber}`,
   };
 }

@@ -1,7 +1,7 @@
 import type { Song } from '../types/song';
 import { foldText, isNumeric } from './foldText';
 import { forEachInSlices } from './forEachInSlices';
-import { createSongEntry, getNumberKey, type SongEntry } from './songEntry';
+import { createSongEntry, getNumberKey, getSortKey, type SongEntry } from './songEntry';
 import { narrowTitleSearch, type TitleSearch } from './titleSearch';
 
 export interface SongSearchIndex {
@@ -16,26 +16,28 @@ export interface SongSearchIndex {
 const MAX_QUERY_LENGTH = 500;
 const FREQUENT_INITIAL_SHARE = 0.005;
 
-async function groupEntries(
-  entries: SongEntry[],
-  getKey: (entry: SongEntry) => string,
-): Promise<Map<string, SongEntry[]>> {
-  const groups = new Map<string, SongEntry[]>();
-  await forEachInSlices(entries, (entry) => {
-    const key = getKey(entry);
+async function groupItems<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Promise<Map<string, Item[]>> {
+  const groups = new Map<string, Item[]>();
+  await forEachInSlices(items, (item) => {
+    const key = getKey(item);
     const group = groups.get(key);
-    if (group) group.push(entry);
-    else groups.set(key, [entry]);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
   });
   return groups;
 }
 
-/** Sorts the distinct keys natively: a comparator in JavaScript would block for much longer. */
 async function createSortedEntries(songs: readonly Song[]): Promise<SongEntry[]> {
+  // The distinct keys are sorted natively: a comparator in JavaScript would block for much longer.
+  const groups = await groupItems(songs, getSortKey);
+  const sortedSongs = [...groups.keys()].sort().flatMap((sortKey) => groups.get(sortKey) ?? []);
+  // Entries that are allocated in the order of a search are adjacent in memory, and scan faster.
   const entries: SongEntry[] = [];
-  await forEachInSlices(songs, (song) => entries.push(createSongEntry(song)));
-  const groups = await groupEntries(entries, (entry) => entry.sortKey);
-  return [...groups.keys()].sort().flatMap((sortKey) => groups.get(sortKey) ?? []);
+  await forEachInSlices(sortedSongs, (song) => entries.push(createSongEntry(song)));
+  return entries;
 }
 
 export async function buildSongSearchIndex(songs: readonly Song[]): Promise<SongSearchIndex> {
@@ -44,14 +46,14 @@ export async function buildSongSearchIndex(songs: readonly Song[]): Promise<Song
 
   const searchesByInitial = new Map<string, TitleSearch>();
   await forEachInSlices(
-    [...(await groupEntries(entries, (entry) => entry.compactTitle.charAt(0)))],
+    [...(await groupItems(entries, (entry) => entry.compactTitle.charAt(0)))],
     ([initial, group]) => {
       if (group.length >= entries.length * FREQUENT_INITIAL_SHARE) {
         searchesByInitial.set(initial, narrowTitleSearch(allSongs, initial));
       }
     },
   );
-  const entriesByNumberInitial = await groupEntries(entries, (entry) => entry.numberKey.charAt(0));
+  const entriesByNumberInitial = await groupItems(entries, (entry) => entry.numberKey.charAt(0));
   return { allSongs, entriesByNumberInitial, searchesByInitial, previousSearch: null };
 }
 
