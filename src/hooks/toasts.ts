@@ -4,10 +4,14 @@ import { i18n } from '../i18n';
 import type { DeviceServices } from '../services/device/DeviceServices';
 import type { Notice } from '../store/Notice';
 
-const VISIBILITY_MS = { success: 2_500, error: 6_000 };
+// An error is at the bottom, because the offline banner often appears at the top together with it.
+const TOAST_OPTIONS = {
+  success: { position: 'top', visibilityTime: 2_500 },
+  error: { position: 'bottom', visibilityTime: 6_000 },
+} as const;
 
 export function showToast(type: 'success' | 'error', message: string): void {
-  Toast.show({ type, text1: message, visibilityTime: VISIBILITY_MS[type] });
+  Toast.show({ type, text1: message, ...TOAST_OPTIONS[type] });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -133,3 +133,14 @@ test('Next cannot step a song that an unconfirmed tap is replacing', async () =>
 
   expect(screen.getByLabelText('Next')).toBeDisabled();
 });
+
+test('a tap on an error dismisses it', async () => {
+  const errorText = 'The computer reported an error.';
+  const { desktop } = await launchWithSmallLibrary('revision');
+  desktop.faults.add({ type: 'respond', status: 500, path: '/api/project' });
+  await tap('Project Sermon');
+
+  await tap(errorText);
+
+  expect(screen.queryByText(errorText)).not.toBeOnTheScreen();
+});
